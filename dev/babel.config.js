@@ -1,0 +1,1 @@
+module.exports = require('@glomera/mobile/babel.config');
