@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { doseStatusAt, type DueDose } from './dose-status';
+
+export const doseCountsSchema = z.object({ taken: z.int(), missed: z.int(), skipped: z.int() });
+export type DoseCounts = z.infer<typeof doseCountsSchema>;
+
+export function countDoses(doses: Iterable<DueDose>, now: number): DoseCounts {
+  const counts = { taken: 0, missed: 0, skipped: 0 };
+  for (const dose of doses) {
+    const status = doseStatusAt(dose, now);
+    if (status !== 'pending') counts[status] += 1;
+  }
+  return counts;
+}
+
+export function totalDoses({ taken, missed, skipped }: DoseCounts): number {
+  return taken + missed + skipped;
+}
+
+/** Null when nothing was due. Rounding never makes 100 of a miss, or 0 of a dose taken. */
+export function adherencePercent(counts: DoseCounts): number | null {
+  const total = totalDoses(counts);
+  if (total === 0) return null;
+  const percent = (100 * counts.taken) / total;
+  return percent === 0 || percent === 100
+    ? percent
+    : Math.min(99, Math.max(1, Math.round(percent)));
+}

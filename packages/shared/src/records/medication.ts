@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { problem, type ProblemCode } from '../input/problem';
+import { LIMITS } from '../limits';
+import { daySchema, instantSchema, textSchema, timeOfDaySchema } from '../primitives';
+
+export const doseAmountSchema = z.number().positive().max(10_000_000);
+export const slotKeySchema = z.string().regex(/^[a-z0-9]{1,8}$/);
+
+/** What to take and when. It merges as one piece, under its own timestamp. */
+export const regimenSchema = z.object({
+  name: textSchema(100).min(1),
+  /** The active substance, such as `tacrolimus`, whatever the brand name. */
+  substance: textSchema(40).nullable().default(null),
+  form: textSchema(40),
+  critical: z.boolean(),
+  doseAmount: doseAmountSchema,
+  doseUnit: textSchema(20).min(1),
+  scheduleType: z.enum(['times', 'weekdays', 'interval']),
+  times: z.array(timeOfDaySchema).min(1).max(LIMITS.timesPerDay),
+  /** One per time: a key that survives an edit of the time, and an amount if not `doseAmount`. */
+  slots: z
+    .array(z.object({ key: slotKeySchema, amount: doseAmountSchema.nullable().default(null) }))
+    .max(LIMITS.timesPerDay),
+  /** Monday is 1 and Sunday is 7. */
+  weekdays: z.array(z.int().min(1).max(7)).max(7).default([]),
+  /** Every so many days, counted from `startDate`. */
+  intervalDays: z.int().min(2).max(365).nullable().default(null),
+  /** A taper: from each date on, an amount per time. */
+  steps: z
+    .array(
+      z.object({ from: daySchema, amounts: z.array(doseAmountSchema).max(LIMITS.timesPerDay) }),
+    )
+    .max(30)
+    .default([]),
+  startDate: daySchema,
+  endDate: daySchema.nullable().default(null),
+  status: z.enum(['active', 'paused', 'ended']),
+  regimenUpdatedAt: instantSchema,
+});
+
+export type Regimen = z.infer<typeof regimenSchema>;
+
+function checkSchedule(regimen: Regimen, context: z.RefinementCtx): void {
+  const { times, slots, steps, scheduleType, startDate, endDate } = regimen;
+  const refuse = (code: ProblemCode, ...path: (string | number)[]): void =>
+    context.addIssue({ code: 'custom', path, message: problem(code) });
+
+  times.forEach((time, index) => {
+    if (times.indexOf(time) < index) refuse('duplicate_time', 'times', index);
+  });
+  const keys = new Set(slots.map((slot) => slot.key));
+  if (slots.length !== times.length || keys.size !== slots.length) refuse('invalid', 'slots');
+  if (scheduleType === 'weekdays' && regimen.weekdays.length === 0)
+    refuse('no_weekday', 'weekdays');
+  if (scheduleType === 'interval' && !regimen.intervalDays) refuse('required', 'intervalDays');
+  if (endDate && endDate < startDate) refuse('end_before_start', 'endDate');
+  steps.forEach((step, index) => {
+    if (step.from <= (steps[index - 1]?.from ?? startDate))
+      refuse('steps_out_of_order', 'steps', index, 'from');
+    if (step.amounts.length !== times.length) refuse('invalid', 'steps', index, 'amounts');
+  });
+}
+
+export const medicationSchema = regimenSchema
+  .extend({
+    notes: textSchema(2000).nullable().default(null),
+    /** A count in dose units. What is left follows from the doses taken since. */
+    supply: z
+      .object({ amount: z.number().min(0).max(1_000_000_000), countedAt: instantSchema })
+      .nullable()
+      .default(null),
+  })
+  .superRefine(checkSchedule);

@@ -1,0 +1,23 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** UTC with milliseconds, as `toISOString` writes it, so instants compare as strings. */
+export type Instant = string;
+
+export interface Clock {
+  /** Milliseconds since the epoch. */
+  now(): number;
+}
+
+export const systemClock: Clock = { now: () => Date.now() };
+
+export function toInstant(epochMs: number): Instant {
+  return new Date(epochMs).toISOString();
+}
+
+/** Now, or just after `previous` if the clock is behind it: an edit outranks what it edits. */
+export function stampAfter(previous: Instant | null | undefined, now: number): Instant {
+  return toInstant(previous ? Math.max(now, Date.parse(previous) + 1) : now);
+}
