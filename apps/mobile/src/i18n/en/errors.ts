@@ -1,0 +1,28 @@
+import type { ErrorCode } from '@glomera/shared';
+
+export const errors = {
+  unknown: 'Something went wrong. Please try again.',
+  unreachable: 'The server cannot be reached. Check your connection and try again.',
+
+  invalid_input: 'Something entered is not valid. Check it and try again.',
+  not_found: 'This is no longer there.',
+  body_too_large: 'This is too much to send at once. The limit is 1 MB.',
+  too_many_attempts: 'Too many attempts. Wait a few minutes and try again.',
+  internal: 'Something went wrong on the server. Please try again.',
+  unavailable: 'The server cannot answer right now. Try again shortly.',
+  mail_unavailable: 'The email could not be sent. Try again, or use your password.',
+
+  unauthenticated: 'Please sign in again.',
+  wrong_credentials: 'The email or password is wrong.',
+  wrong_code: 'The code is wrong or has expired.',
+  session_expired: 'Your sign-in has expired. Please sign in again.',
+  device_revoked: 'This device was signed out.',
+  wrong_role: 'This is not available to your account.',
+  not_linked: 'You have no active link with this person.',
+
+  invite_invalid: 'This code is unknown, used or expired. Ask your doctor for a new one.',
+  already_linked: 'You already have a doctor or a request. End that first.',
+  link_not_pending: 'This request is no longer waiting.',
+
+  too_many_medications: 'At most 100 medications can be active. Pause or delete one first.',
+} satisfies Record<ErrorCode, string> & Record<string, string>;

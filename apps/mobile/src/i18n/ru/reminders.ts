@@ -1,0 +1,3 @@
+import type { Russian } from '../russian';
+
+export const reminders: Russian<'reminders'> = {};

@@ -1,0 +1,30 @@
+import 'intl-pluralrules';
+import type { Locale } from '@glomera/shared';
+import { createInstance, type i18n, type TFunction } from 'i18next';
+import { en } from './en';
+import { ru } from './ru';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+function createI18n(locale: Locale, translation: object): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: locale,
+    resources: { [locale]: { translation } },
+    initAsync: false,
+    // Values are drawn as plain text, and a `$t(…)` or `{{…}}` inside one stays as typed.
+    interpolation: { escapeValue: false, skipOnVariables: true },
+  });
+  return instance;
+}
+
+export const i18nByLocale = { en: createI18n('en', en), ru: createI18n('ru', ru) };
+
+/** For text made outside React, such as a notification's. */
+export function translator(locale: Locale): TFunction {
+  return i18nByLocale[locale].t;
+}
