@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { cx } from './cx';
+import { Icon, type Glyph } from './icon';
+import { Press } from './press';
+import { Text } from './text';
+import { useColors } from './theme/theme';
+
+const variants = {
+  primary: { box: 'bg-brand px-4', text: 'onBrand' },
+  secondary: { box: 'border border-outline px-4', text: 'ink' },
+  danger: { box: 'bg-urgent px-4', text: 'onBrand' },
+  text: { box: '', text: 'brand' },
+  dangerText: { box: '', text: 'urgent' },
+} as const;
+
+/** What a part of the kit needs to draw a button of its own. */
+export interface Action {
+  label: string;
+  onPress: () => unknown;
+  icon?: Glyph;
+}
+
+interface Props extends Action {
+  variant?: keyof typeof variants;
+  busy?: boolean;
+  disabled?: boolean;
+  className?: string;
+  /** A fuller name, where several buttons share a label. */
+  'aria-label'?: string;
+}
+
+export function Button(props: Props): ReactNode {
+  const { label, icon, variant = 'primary', busy, disabled, className, ...rest } = props;
+  const { box, text } = variants[variant];
+  const colors = useColors();
+  return (
+    <Press
+      {...rest}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      className={cx(
+        'min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-2 rounded-control py-2',
+        box,
+        disabled && 'opacity-50',
+        className,
+      )}
+    >
+      {busy && <ActivityIndicator aria-hidden color={colors[text]} />}
+      {!busy && icon && <Icon icon={icon} color={text} />}
+      <Text variant="strong" color={text} className="shrink text-center">
+        {label}
+      </Text>
+    </Press>
+  );
+}

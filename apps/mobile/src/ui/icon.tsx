@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useColors } from './theme/theme';
+import type { ColorName } from './theme/tokens';
+import { tones, type Tone } from './theme/tones';
+
+export type Glyph = LucideIcon;
+
+interface Props {
+  icon: Glyph;
+  size?: number;
+  color?: ColorName;
+}
+
+const RIGID = { flexShrink: 0 };
+
+/** Decoration only: the text or control beside it carries the meaning. */
+export function Icon({ icon: Shape, size = 20, color = 'ink' }: Props): ReactNode {
+  return <Shape aria-hidden size={size} color={useColors()[color]} style={RIGID} />;
+}
+
+export function IconTile({ icon, tone = 'brand' }: { icon: Glyph; tone?: Tone }): ReactNode {
+  return (
+    <View
+      className="h-11 w-11 items-center justify-center rounded-[10px]"
+      style={{ backgroundColor: useColors()[tones[tone].fill] }}
+    >
+      <Icon icon={icon} size={22} color={tones[tone].text} />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FullWindowOverlay } from 'react-native-screens';
+import { RowLines } from '../row';
+import { NeedsGutters } from '../screen/gutters';
+import { ThemeScope } from '../theme/theme';
+
+export interface LayerProps {
+  /** The spoken name. */
+  label: string;
+  /** Android's back button, the Escape key and VoiceOver's escape gesture call this. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Covers the whole window for as long as it is mounted.
+ *
+ * On iOS a `Modal` is a view controller, and one cannot open while another is open or closing.
+ * A window overlay is only a view, so a sheet can lead straight to a dialog or a system picker.
+ */
+export function Layer({ label, onClose, children }: LayerProps): ReactNode {
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
+  const content = (
+    <GestureHandlerRootView>
+      <ThemeScope className="flex-1" onAccessibilityEscape={onClose}>
+        <NeedsGutters value={false}>
+          <RowLines value={false}>{children}</RowLines>
+        </NeedsGutters>
+      </ThemeScope>
+    </GestureHandlerRootView>
+  );
+
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {content}
+    </Modal>
+  );
+}

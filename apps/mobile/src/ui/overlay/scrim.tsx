@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { FadeIn } from '../fade-in';
+
+/** Dims the screen under a sheet or dialog. Screen readers use that one's own close button. */
+export function Scrim({ onPress }: { onPress: () => void }): ReactNode {
+  return (
+    <FadeIn style={StyleSheet.absoluteFill}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onPress()}
+        className="flex-1 bg-scrim web:cursor-default web:outline-none"
+      />
+    </FadeIn>
+  );
+}

@@ -1,0 +1,43 @@
+import { colorScheme, vars } from 'nativewind';
+import { createContext, use, useEffect, type ReactNode } from 'react';
+import { useColorScheme, View, type ViewProps } from 'react-native';
+import { cssName, palettes, type Colors, type Scheme } from './tokens';
+
+export type ThemePreference = Scheme | 'system';
+
+const toVariables = (colors: Colors) =>
+  vars(Object.fromEntries(Object.entries(colors).map(([name, hex]) => [cssName(name), hex])));
+
+const variables = { light: toVariables(palettes.light), dark: toVariables(palettes.dark) };
+
+const SchemeContext = createContext<Scheme>('light');
+
+interface Props {
+  preference: ThemePreference;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ preference, children }: Props): ReactNode {
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  // The keyboard and the system's pickers follow the choice too.
+  useEffect(() => colorScheme.set(preference), [preference]);
+
+  return (
+    <SchemeContext value={preference === 'system' ? system : preference}>{children}</SchemeContext>
+  );
+}
+
+export function useScheme(): Scheme {
+  return use(SchemeContext);
+}
+
+/** The current palette, for props that take no class name. */
+export function useColors(): Colors {
+  return palettes[useScheme()];
+}
+
+/** Gives the colour classes below it their values. */
+export function ThemeScope(props: Omit<ViewProps, 'style'>): ReactNode {
+  return <View {...props} style={variables[useScheme()]} />;
+}

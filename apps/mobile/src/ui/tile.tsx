@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from './card';
+import { DASH, Text } from './text';
+import { tones, type Severity } from './theme/tones';
+import { useCramped } from './use-cramped';
+
+interface Props {
+  label: string;
+  /** Null shows a grey dash. */
+  value: string | null;
+  detail?: string;
+  /** Say the same in `detail`. */
+  tone?: Severity;
+  onPress?: () => unknown;
+}
+
+export function Tile({ label, value, detail, tone, onPress }: Props): ReactNode {
+  const color = tone ? tones[tone].text : 'ink';
+  return (
+    <Card onPress={onPress} className={useCramped(280) ? 'w-full' : 'grow basis-2/5'}>
+      <Text variant="detail">{label}</Text>
+      <Text variant="value" color={value === null ? 'muted' : color}>
+        {value ?? DASH}
+      </Text>
+      {!!detail && <Text variant="detail">{detail}</Text>}
+    </Card>
+  );
+}
+
+/** Lays tiles out two to a line. */
+export function TileGrid({ children }: { children: ReactNode }): ReactNode {
+  return <View className="flex-row flex-wrap gap-2.5">{children}</View>;
+}

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+/** True on a narrow phone or with large text, where parts that sit side by side should stack. */
+export function useCramped(minWidth = 350): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < minWidth;
+}
