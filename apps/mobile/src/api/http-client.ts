@@ -1,0 +1,71 @@
+import {
+  ApiError,
+  routeUrl,
+  SECOND_MS,
+  type Envelope,
+  type ErrorCode,
+  type Route,
+  type RouteInput,
+  type RouteReply,
+} from '@glomera/shared';
+import { createStore } from 'zustand/vanilla';
+import type { Server } from '../platform/ports';
+
+const TIMEOUT_MS = 30 * SECOND_MS;
+
+/** No answer came from Glomera's server. The request may or may not have been carried out. */
+export class UnreachableError extends Error {}
+
+export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+export function unwrap<T>(envelope: Envelope<T>): T {
+  if (envelope.success) return envelope.data;
+  throw new ApiError(envelope.error);
+}
+
+export class HttpClient {
+  /** Whether the last attempt to reach the server did. */
+  readonly reachable = createStore<boolean>(() => true);
+
+  constructor(private readonly server: Server) {}
+
+  async call<R extends Route>(
+    route: R,
+    input: RouteInput<R>,
+    accessToken?: string,
+  ): Promise<RouteReply<R>> {
+    const { body } = input as { body?: unknown };
+    const headers: Record<string, string> = {};
+    if (accessToken) headers.authorization = `Bearer ${accessToken}`;
+    if (body !== undefined) headers['content-type'] = 'application/json';
+
+    const envelope = await this.exchange<RouteReply<R>>(routeUrl(route, input), {
+      method: route.method,
+      headers,
+      body: JSON.stringify(body),
+    });
+    this.reachable.setState(envelope !== null);
+    if (!envelope) throw new UnreachableError();
+    return unwrap(envelope);
+  }
+
+  /** Null unless the server itself answered: a proxy's error page or a hotel's login page is not. */
+  private async exchange<T>(path: string, init: RequestInit): Promise<Envelope<T> | null> {
+    const timeout = new AbortController();
+    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+    try {
+      const response = await this.server.fetch(this.server.url + path, {
+        ...init,
+        signal: timeout.signal,
+      });
+      const envelope = (await response.json()) as Envelope<T>;
+      return 'data' in envelope || envelope.error.code ? envelope : null;
+    } catch {
+      return null;
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+}

@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+import type { KeyValueStore } from '../ports';
+
+// Readable on a locked phone, so that an answer from a notification can be recorded.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const expoSecureStore: KeyValueStore = {
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};

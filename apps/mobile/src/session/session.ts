@@ -1,0 +1,154 @@
+import { authRoutes, SECOND_MS, type SignedIn, type Tokens, type User } from '@glomera/shared';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { HttpClient } from '../api/http-client';
+import type { CorePorts } from '../platform/ports';
+import { Database } from '../storage/database';
+import { storedUser } from '../storage/profile-store';
+import { QUERY_CACHE_KEY } from '../storage/query-cache';
+import { Vault } from '../storage/vault';
+import type { AccountSource, CoreAccount } from './core-account';
+
+const ENCRYPTION_KEY = 'encryption-key';
+const TOKENS = 'tokens';
+const SIGN_OUT_WAIT_MS = 3 * SECOND_MS;
+
+export interface SessionState<Account> {
+  /** `unreadable`: the device's storage would not open. Nothing was changed, so it can be retried. */
+  storage: 'opening' | 'open' | 'unreadable';
+  account: Account | null;
+  /** Null beside an account: the sign-in has expired. Its outbox and reminders carry on. */
+  tokens: Tokens | null;
+}
+
+export interface AccountKeeper<Account> {
+  open(source: AccountSource): Promise<Account>;
+  /** Removes what features keep outside the database, such as files and notifications. */
+  wipe(): Promise<void>;
+}
+
+/** Who is signed in on this device. The device holds one account's data, or none. */
+export class Session<Account extends CoreAccount> {
+  readonly state = createStore<SessionState<Account>>(() => ({
+    storage: 'opening',
+    account: null,
+    tokens: null,
+  }));
+  readonly http: HttpClient;
+  private readonly turn = new Mutex();
+  private openedDatabase: Database | null = null;
+
+  constructor(
+    private readonly ports: CorePorts,
+    private readonly keeper: AccountKeeper<Account>,
+  ) {
+    this.http = new HttpClient(ports.server);
+  }
+
+  start(): Promise<void> {
+    return this.turn.runExclusive(async () => {
+      if (this.state.getState().storage === 'open') return;
+      try {
+        await this.restore();
+        this.state.setState({ storage: 'open' });
+      } catch {
+        this.state.setState({ storage: 'unreadable' });
+      }
+    });
+  }
+
+  signIn({ user, tokens }: SignedIn): Promise<void> {
+    return this.turn.runExclusive(async () => {
+      const { account } = this.state.getState();
+      if (account?.profile.user.getState().id === user.id) {
+        await this.saveTokens(tokens);
+        account.socket.open();
+        void account.sync.run();
+        return;
+      }
+      await this.wipe();
+      const key = await this.ports.cryptography.generateKey();
+      await this.ports.secureStore.setItem(ENCRYPTION_KEY, key);
+      const vault = await this.openVault(key);
+      await this.saveTokens(tokens);
+      await storedUser.set(vault, user);
+      await this.openAccount(user, vault);
+    });
+  }
+
+  /** Wipes the device whether or not the server can be told. */
+  signOut(): Promise<void> {
+    return this.turn.runExclusive(async () => {
+      const told = this.state.getState().account?.api.call(authRoutes.signOut, {});
+      await new Promise<void>((proceed) => {
+        const timer = setTimeout(proceed, SIGN_OUT_WAIT_MS);
+        void Promise.allSettled([told]).then(() => {
+          clearTimeout(timer);
+          proceed();
+        });
+      });
+      await this.wipe();
+    });
+  }
+
+  private async restore(): Promise<void> {
+    // A read that throws is not a missing key, so it ends here with nothing wiped.
+    const [key, tokens] = await Promise.all([
+      this.ports.secureStore.getItem(ENCRYPTION_KEY),
+      this.ports.secureStore.getItem(TOKENS),
+    ]);
+    const vault = key ? await this.openVault(key) : null;
+    const user = vault && (await storedUser.get(vault));
+    // A reinstall can leave a key with no database, and a restored backup the reverse.
+    if (!vault || !user) return this.wipe();
+    this.state.setState({ tokens: tokens ? (JSON.parse(tokens) as Tokens) : null });
+    await this.openAccount(user, vault);
+  }
+
+  private async openAccount(user: User, vault: Vault): Promise<void> {
+    // Requests that outlive their account must not use or replace the next account's tokens.
+    let isOpen = true;
+    const account = await this.keeper.open({
+      user,
+      vault,
+      http: this.http,
+      credentials: {
+        current: () => (isOpen ? this.state.getState().tokens : null),
+        replace: async (tokens) => (isOpen ? this.saveTokens(tokens) : undefined),
+        onRevoked: () =>
+          void this.turn.runExclusive(async () => (isOpen ? this.wipe() : undefined)),
+      },
+    });
+    account.onClose(() => (isOpen = false));
+    this.state.setState({ account });
+  }
+
+  private async saveTokens(tokens: Tokens | null): Promise<void> {
+    const { secureStore } = this.ports;
+    await (tokens
+      ? secureStore.setItem(TOKENS, JSON.stringify(tokens))
+      : secureStore.removeItem(TOKENS));
+    this.state.setState({ tokens });
+  }
+
+  private async wipe(): Promise<void> {
+    // The key goes first: without it nothing left is readable, and the next start wipes again.
+    await this.ports.secureStore.removeItem(ENCRYPTION_KEY);
+    const { account } = this.state.getState();
+    this.state.setState({ account: null });
+    account?.close();
+    await this.saveTokens(null);
+    await (await this.database()).emptyAllTables();
+    await this.ports.plainStore.removeItem(QUERY_CACHE_KEY);
+    await this.keeper.wipe();
+  }
+
+  private async openVault(key: string): Promise<Vault> {
+    return new Vault(await this.database(), await this.ports.cryptography.cipherFor(key));
+  }
+
+  private async database(): Promise<Database> {
+    this.openedDatabase ??= await Database.open(await this.ports.openDatabase());
+    return this.openedDatabase;
+  }
+}

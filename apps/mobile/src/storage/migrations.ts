@@ -1,0 +1,27 @@
+/**
+ * The device's schema, a script per version. A released script never changes.
+ * Only ids, kinds and sort times stand in the clear; content goes in a `sealed` column.
+ */
+export const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE settings (name TEXT PRIMARY KEY, sealed BLOB NOT NULL);
+
+  CREATE TABLE records (
+    key TEXT PRIMARY KEY,
+    kind TEXT NOT NULL,
+    sort_time TEXT,
+    sealed BLOB NOT NULL
+  );
+  CREATE INDEX records_by_time ON records (kind, sort_time, key);
+
+  CREATE TABLE outbox (
+    revision INTEGER PRIMARY KEY AUTOINCREMENT,
+    lane TEXT NOT NULL,
+    key TEXT NOT NULL,
+    by_user INTEGER NOT NULL,
+    refusal TEXT,
+    sealed BLOB NOT NULL,
+    UNIQUE (lane, key)
+  );
+  `,
+];

@@ -1,0 +1,115 @@
+import type { ErrorCode } from '@glomera/shared';
+import type { SqlConnection, SqlValue } from '../platform/ports';
+import { IN_LIST, insertRows } from './sql-lists';
+import type { SealedRow, Transaction, Vault } from './vault';
+
+export const OUTBOX_TOPIC = 'outbox';
+
+export interface QueuedChange<Payload> {
+  /** A later change with the same key replaces this one, and goes to the back. */
+  key: string;
+  payload: Payload;
+  /** False for the app's own upkeep, which is not counted as a change that could be lost. */
+  byUser: boolean;
+}
+
+export interface OutboxEntry<Payload> extends QueuedChange<Payload> {
+  revision: number;
+  refusal: ErrorCode | null;
+}
+
+interface OutboxRow extends SealedRow {
+  revision: number;
+  key: string;
+  by_user: number;
+  refusal: ErrorCode | null;
+}
+
+/** One lane of changes that the server has yet to confirm. Lanes never hold each other up. */
+export class Outbox<Payload> {
+  /** Touched when this lane has something new to send. */
+  readonly queuedTopic: string;
+
+  constructor(
+    private readonly vault: Vault,
+    private readonly lane: string,
+  ) {
+    this.queuedTopic = `queued:${lane}`;
+  }
+
+  async queue(transaction: Transaction, changes: QueuedChange<Payload>[]): Promise<void> {
+    if (changes.length === 0) return;
+    const rows = await Promise.all(
+      changes.map(async ({ key, byUser, payload }) => [
+        this.lane,
+        key,
+        Number(byUser),
+        await this.vault.seal(payload),
+      ]),
+    );
+    await insertRows(transaction, 'REPLACE INTO outbox (lane, key, by_user, sealed)', rows);
+    transaction.touch(OUTBOX_TOPIC);
+    transaction.touch(this.queuedTopic);
+  }
+
+  /** The oldest entries that are not refused. */
+  waiting(limit: number): Promise<OutboxEntry<Payload>[]> {
+    return this.vault.read((sql) =>
+      this.select(sql, 'refusal IS NULL ORDER BY revision LIMIT ?', limit),
+    );
+  }
+
+  /** What the user did, refused changes first. */
+  madeByUser(limit: number): Promise<OutboxEntry<Payload>[]> {
+    return this.vault.read((sql) =>
+      this.select(sql, 'by_user ORDER BY refusal IS NULL, revision LIMIT ?', limit),
+    );
+  }
+
+  async find(sql: SqlConnection, keys: string[]): Promise<Map<string, OutboxEntry<Payload>>> {
+    const entries = await this.select(sql, `key ${IN_LIST}`, JSON.stringify(keys));
+    return new Map(entries.map((entry) => [entry.key, entry]));
+  }
+
+  /** Clears by revision, so an edit made during a send stays. Returns the revisions cleared. */
+  async clear(transaction: Transaction, revisions: number[]): Promise<Set<number>> {
+    const cleared = await transaction.query<{ revision: number }>(
+      `DELETE FROM outbox WHERE revision ${IN_LIST} RETURNING revision`,
+      [JSON.stringify(revisions)],
+    );
+    transaction.touch(OUTBOX_TOPIC);
+    return new Set(cleared.map((row) => row.revision));
+  }
+
+  /** Keeps the entry, with its reason, out of the way of those behind it. */
+  async refuse(transaction: Transaction, revision: number, reason: ErrorCode): Promise<void> {
+    await transaction.query('UPDATE outbox SET refusal = ? WHERE revision = ?', [reason, revision]);
+    transaction.touch(OUTBOX_TOPIC);
+  }
+
+  /** Changes what an entry holds without making it a new write. */
+  async amend(transaction: Transaction, revision: number, payload: Payload): Promise<void> {
+    const sealed = await this.vault.seal(payload);
+    await transaction.query('UPDATE outbox SET sealed = ? WHERE revision = ?', [sealed, revision]);
+  }
+
+  private async select(
+    sql: SqlConnection,
+    condition: string,
+    value: SqlValue,
+  ): Promise<OutboxEntry<Payload>[]> {
+    const rows = await sql.query<OutboxRow>(
+      `SELECT * FROM outbox WHERE lane = ? AND ${condition}`,
+      [this.lane, value],
+    );
+    return Promise.all(
+      rows.map(async ({ revision, key, by_user, refusal, sealed }) => ({
+        revision,
+        key,
+        refusal,
+        byUser: by_user === 1,
+        payload: await this.vault.open<Payload>(sealed),
+      })),
+    );
+  }
+}

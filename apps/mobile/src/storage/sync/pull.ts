@@ -1,0 +1,70 @@
+import { DAY_MS, RECORD_KINDS, syncRoutes, toInstant, type Instant } from '@glomera/shared';
+import { dequal } from 'dequal/lite';
+import type { RecordStore } from '../records/record-store';
+import { recordKey, type SealedRecord } from '../records/record-table';
+import { Setting } from '../setting';
+import type { Transaction } from '../vault';
+import type { SyncParts } from './push';
+
+const RECENT_MS = 31 * DAY_MS;
+
+export interface PullState {
+  /**
+   * A new phone first fetches what Home and the reminders need (`recent`), and is usable while
+   * the rest arrives (`history`). After that it follows changes (`current`).
+   */
+  phase: 'recent' | 'history' | 'current';
+  cursor: number;
+  head: number;
+  /** Fixed for the whole `recent` pass. */
+  since?: Instant;
+}
+
+export const pullState = new Setting<PullState>('pull', { phase: 'recent', cursor: 0, head: 0 });
+
+/** Fetches and merges one page. Resolves with whether the device is now up to date. */
+export async function pullPage(
+  { api, vault, records, profile }: SyncParts,
+  now: number,
+): Promise<boolean> {
+  const state = await pullState.get(vault);
+  const since = state.phase === 'recent' ? (state.since ?? toInstant(now - RECENT_MS)) : undefined;
+  const page = await api.call(syncRoutes.pull, { query: { after: state.cursor, since } });
+  await profile.adopt(page.user);
+
+  const { cursor, head } = page;
+  let next: PullState = { phase: state.phase, cursor, head, since };
+  if (cursor >= head)
+    next = since ? { phase: 'history', cursor: 0, head } : { phase: 'current', cursor, head };
+
+  // A newer server may know kinds that this version does not.
+  const sealed = await records.table.seal(
+    page.records.filter(({ kind }) => RECORD_KINDS.includes(kind)),
+  );
+  await vault.write(async (transaction) => {
+    if (sealed.length > 0) await merge(records, transaction, sealed);
+    await pullState.updateIn(vault, transaction, () => next);
+  });
+  return next.phase === 'current';
+}
+
+async function merge(
+  { table, outbox }: RecordStore,
+  transaction: Transaction,
+  pulled: SealedRecord[],
+): Promise<void> {
+  const keys = pulled.map(({ record }) => recordKey(record));
+  const stored = await table.find(transaction, keys);
+  const unsent = await outbox.find(transaction, keys);
+  const news: SealedRecord[] = [];
+
+  for (const each of pulled) {
+    const key = recordKey(each.record);
+    const entry = unsent.get(key);
+    // An unsent edit stays on screen: the server settles the conflict when that edit is pushed.
+    if (entry)
+      await outbox.amend(transaction, entry.revision, { ...entry.payload, base: each.record });
+    else if (!dequal(stored.get(key), each.record)) news.push(each);
+  }
+  await table.put(transaction, news);
+}
