@@ -23,6 +23,12 @@ export const API_ERRORS = {
   already_linked: [409, 'End your current link or request first.'],
   link_not_pending: [409, 'This request is no longer waiting.'],
 
+  file_too_large: [413, 'A file holds at most 15 MiB.'],
+  file_empty: [400, 'The file is empty.'],
+  file_type_unsupported: [415, 'The file is not a JPEG, PNG or PDF.'],
+  file_size_mismatch: [400, 'The bytes sent are not as many as were announced.'],
+  file_not_ready: [409, 'The file is still uploading.'],
+
   too_many_medications: [409, `At most ${LIMITS.activeMedications} medications can be active.`],
 } as const satisfies Record<string, readonly [number, string]>;
 

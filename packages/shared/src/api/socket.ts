@@ -15,6 +15,8 @@ export interface ServerEvents {
   'records.changed': { patientId: string };
   /** To the user's devices and to whoever they are linked with. */
   'profile.changed': { userId: string };
+  /** A file has arrived whole. To whoever may read it. */
+  'attachment.ready': { attachmentId: string };
   'link.changed': Pick<DoctorLink, 'id' | 'patientId' | 'doctorId' | 'status'>;
 }
 

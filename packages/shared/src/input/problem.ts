@@ -36,6 +36,18 @@ export const PROBLEM_CODES = [
   'creatinine_fits_mgdl',
   'creatinine_fits_umol',
 
+  'fits_other_unit', // unit
+  'count_per_microlitre', // value
+  'litres_for_millilitres', // value
+  'missing_separator', // min, max
+  'not_a_protein_value',
+  'not_a_cell_count',
+  'pressure_swapped',
+  'no_values',
+  'no_files',
+  'empty_result',
+  'duplicate_name',
+
   'duplicate_time',
   'no_weekday',
   'end_before_start',

@@ -5,6 +5,7 @@ import { doseEventId, doseEventSchema } from './dose-event';
 import { egfrResultSchema } from './egfr-result';
 import { labResultSchema } from './lab-result';
 import { medicationSchema } from './medication';
+import { vitalSchema } from './vital';
 import { wellbeingEntryId, wellbeingEntrySchema } from './wellbeing-entry';
 
 /** Every kind of patient record. Storage, sync and REST follow from this and `RECORD_RULES`. */
@@ -14,6 +15,7 @@ export const RECORD_SCHEMAS = {
   dose: doseEventSchema,
   wellbeing: wellbeingEntrySchema,
   lab: labResultSchema,
+  vital: vitalSchema,
 };
 
 export type RecordKind = keyof typeof RECORD_SCHEMAS;
@@ -30,6 +32,7 @@ export type Medication = Entity<'medication'>;
 export type DoseEvent = Entity<'dose'>;
 export type WellbeingEntry = Entity<'wellbeing'>;
 export type LabResult = Entity<'lab'>;
+export type Vital = Entity<'vital'>;
 
 interface KindRules<K extends RecordKind> {
   /** The name of its REST collection. */
@@ -58,4 +61,5 @@ export const RECORD_RULES: { [K in RecordKind]: KindRules<K> } = {
     daily: true,
   },
   lab: { resource: 'labs', sortTime: (lab) => daySortTime(lab.takenAt) },
+  vital: { resource: 'vitals', sortTime: (vital) => vital.measuredAt, daily: true },
 };

@@ -24,5 +24,11 @@ export const errors = {
   already_linked: 'You already have a doctor or a request. End that first.',
   link_not_pending: 'This request is no longer waiting.',
 
+  file_too_large: 'This file is too large. The limit is 15 MB.',
+  file_empty: 'This file is empty.',
+  file_type_unsupported: 'This file cannot be read as a photo or a PDF.',
+  file_size_mismatch: 'The file did not arrive whole. Try again.',
+  file_not_ready: 'This file is still uploading.',
+
   too_many_medications: 'At most 100 medications can be active. Pause or delete one first.',
 } satisfies Record<ErrorCode, string> & Record<string, string>;

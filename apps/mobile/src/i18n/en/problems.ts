@@ -36,6 +36,22 @@ export const problems = {
   creatinine_fits_mgdl: 'This looks like a value in mg/dL. Check the unit',
   creatinine_fits_umol: 'This looks like a value in µmol/L. Check the unit',
 
+  fits_other_unit:
+    'This would fit another unit: $t(labs.unit.{{unit}}). Check the number and the unit',
+  count_per_microlitre:
+    'This looks like a count per µL. Here that is {{value, number(useGrouping: false)}}',
+  litres_for_millilitres:
+    'This looks like litres. In millilitres that is {{value, number(useGrouping: false)}}',
+  missing_separator:
+    'The decimal point may be missing. Enter a value from {{min, number}} to {{max, number}}',
+  not_a_protein_value: 'Enter a number, “negative”, “trace”, or 1+ to 4+',
+  not_a_cell_count: 'Enter a number, a range such as 2-4, or a word such as “none” or “few”',
+  pressure_swapped: 'The upper number must be the higher one. Check the order',
+  no_values: 'Enter at least one value',
+  no_files: 'Add at least one photo or PDF',
+  empty_result: 'Add a value, a file or a conclusion',
+  duplicate_name: 'This name is already on the list',
+
   duplicate_time: 'This time is already on the list',
   no_weekday: 'Choose at least one day',
   end_before_start: 'The end is before the start',

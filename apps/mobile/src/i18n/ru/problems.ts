@@ -42,6 +42,21 @@ export const problems: Russian<'problems'> = {
   creatinine_fits_mgdl: 'Похоже на значение в мг/дл. Проверьте единицы',
   creatinine_fits_umol: 'Похоже на значение в мкмоль/л. Проверьте единицы',
 
+  fits_other_unit: 'Похоже на другие единицы: $t(labs.unit.{{unit}}). Проверьте число и единицы',
+  count_per_microlitre:
+    'Похоже на число клеток в 1 мкл. Здесь это {{value, number(useGrouping: false)}}',
+  litres_for_millilitres:
+    'Похоже на литры. В миллилитрах это {{value, number(useGrouping: false)}}',
+  missing_separator:
+    'Возможно, пропущена запятая. Введите значение от {{min, number}} до {{max, number}}',
+  not_a_protein_value: 'Введите число, «отриц.», «следы» или от 1+ до 4+',
+  not_a_cell_count: 'Введите число, диапазон (2-4) или слово: «нет», «единичные», «сплошь»',
+  pressure_swapped: 'Верхнее давление должно быть больше нижнего. Проверьте порядок',
+  no_values: 'Введите хотя бы одно значение',
+  no_files: 'Добавьте хотя бы одно фото или PDF',
+  empty_result: 'Добавьте показатель, файл или заключение',
+  duplicate_name: 'Такой показатель уже есть в списке',
+
   duplicate_time: 'Это время уже есть в списке',
   no_weekday: 'Выберите хотя бы один день',
   end_before_start: 'Окончание раньше начала',
