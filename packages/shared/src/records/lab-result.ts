@@ -40,6 +40,8 @@ const entered = z.object({
   attachmentIds: z.array(idSchema).max(LIMITS.attachmentsPerLab).default([]),
 });
 
+const stored = entered.extend({ readings: z.record(z.string(), labReadingSchema) });
+
 type Entered = z.output<typeof entered>;
 type Readings = Record<string, LabReading>;
 type Refuse = (message: string, ...path: string[]) => void;
@@ -78,13 +80,13 @@ function readPanel({ type, values, units }: Entered, refuse: Refuse): Readings {
 
 /** Always reads `readings` from `values` anew, whatever a writer claims. */
 export const labResultSchema = entered
-  .transform((lab, context) => {
+  .transform((lab, context): z.input<typeof stored> => {
     const refuse: Refuse = (message, ...path) =>
       context.addIssue({ code: 'custom', path, message });
     checkContent(lab, refuse);
     return { ...lab, readings: lab.type === 'other' ? {} : readPanel(lab, refuse) };
   })
-  .pipe(entered.extend({ readings: z.record(z.string(), labReadingSchema) }));
+  .pipe(stored);
 
 /** A tacrolimus result's ng/mL, or null for any other result. `<2` is 2 with a comparator. */
 export function tacrolimusLevel(lab: {
