@@ -76,7 +76,7 @@ export function layOutChart(data: ChartData, width: number, zoneOffset: number):
   const widest = (labels: string[]): number =>
     Math.max(0, ...labels.map((label) => label.length)) * CHARACTER_WIDTH;
   const left = widest(ticks.map(String)) + 8;
-  const labelsAtEdge = widest(bands.filter(({ from }) => !from).map(({ label }) => label));
+  const labelsAtEdge = widest(bands.filter(({ until }) => !until).map(({ label }) => label));
   const across: Span = [left + INSET, width - INSET - Math.min(labelsAtEdge, 40)];
   const plot = { left, right: width, top: 8, bottom: CHART_HEIGHT - TIME_AXIS_HEIGHT };
   const toX = scale(times, across);

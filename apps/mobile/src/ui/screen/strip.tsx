@@ -17,7 +17,7 @@ interface Props {
 /** A line about the app's own state, such as being offline. */
 export function Strip({ icon, text, onPress }: Props): ReactNode {
   const line = (
-    <View aria-live="polite" className="grow flex-row items-center gap-2 bg-divider px-4 py-2">
+    <View aria-live="polite" className="flex-row items-center gap-2 bg-divider px-4 py-2">
       <Icon icon={icon} size={18} />
       <Text variant="detail" color="ink" maxFontSizeMultiplier={1.4} className="flex-1">
         {text}
@@ -27,7 +27,7 @@ export function Strip({ icon, text, onPress }: Props): ReactNode {
   );
   if (!onPress) return line;
   return (
-    <Press onPress={onPress} className="min-h-12">
+    <Press onPress={onPress} className="min-h-12 justify-center bg-divider">
       {line}
     </Press>
   );

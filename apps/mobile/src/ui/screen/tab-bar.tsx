@@ -33,7 +33,7 @@ export function TabBar(props: BottomTabBarProps & { tabs: Tab[] }): ReactNode {
   return (
     <View
       role="tablist"
-      className="flex-row bg-tab-bar"
+      className="flex-row bg-tab-bar px-1"
       style={{ paddingBottom: Math.max(insets.bottom, 8) }}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
@@ -67,7 +67,7 @@ function TabButton({ tab, selected, onOpen }: TabButtonProps): ReactNode {
     >
       <View
         className={cx(
-          'h-7 w-[54px] items-center justify-center rounded-full',
+          'h-7 w-12 items-center justify-center rounded-full',
           selected ? 'bg-on-header-tint' : 'bg-tab-bar',
         )}
       >
