@@ -22,6 +22,7 @@ export const API_ERRORS = {
   invite_invalid: [404, 'The invite code is unknown, used or expired.'],
   already_linked: [409, 'End your current link or request first.'],
   link_not_pending: [409, 'This request is no longer waiting.'],
+  flag_changed: [409, 'A new reading has joined this flag. Read it, then review again.'],
 
   file_too_large: [413, 'A file holds at most 15 MiB.'],
   file_empty: [400, 'The file is empty.'],

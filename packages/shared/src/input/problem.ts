@@ -13,6 +13,7 @@ export const PROBLEM_CODES = [
   'not_positive',
   'not_whole',
   'out_of_range', // min, max
+  'not_above_lower',
   'forbidden_character',
 
   'not_a_number',

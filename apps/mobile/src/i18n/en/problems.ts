@@ -13,6 +13,7 @@ export const problems = {
   not_whole: 'Enter a whole number',
   out_of_range:
     'Enter a value from {{min, number(useGrouping: false)}} to {{max, number(useGrouping: false)}}',
+  not_above_lower: 'The upper limit must be above the lower one',
   forbidden_character: 'This holds a character that cannot be saved',
 
   not_a_number: 'Enter a number, in digits',

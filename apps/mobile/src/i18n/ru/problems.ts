@@ -19,6 +19,7 @@ export const problems: Russian<'problems'> = {
   not_whole: 'Введите целое число',
   out_of_range:
     'Введите значение от {{min, number(useGrouping: false)}} до {{max, number(useGrouping: false)}}',
+  not_above_lower: 'Верхняя граница должна быть больше нижней',
   forbidden_character: 'В тексте есть символ, который нельзя сохранить',
 
   not_a_number: 'Введите число цифрами',
