@@ -14,7 +14,9 @@ import type { Server } from '../platform/ports';
 const TIMEOUT_MS = 30 * SECOND_MS;
 
 /** No answer came from Glomera's server. The request may or may not have been carried out. */
-export class UnreachableError extends Error {}
+export class UnreachableError extends Error {
+  readonly code = 'unreachable';
+}
 
 export function isRefusal(error: unknown, ...codes: ErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);

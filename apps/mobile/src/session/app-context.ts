@@ -1,8 +1,9 @@
 import type { User } from '@glomera/shared';
-import { createContext, useContext, type Context } from 'react';
+import { createContext } from 'react';
 import { useStore } from 'zustand';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Ports } from '../platform/ports';
+import { useProvided } from '../ui/use-provided';
 import { createAccountKeeper, type Account } from './account';
 import { loadPreferences, type Preferences } from './preferences';
 import { Session } from './session';
@@ -21,12 +22,6 @@ export async function startServices(ports: Ports): Promise<AppServices> {
 
 export const ServicesContext = createContext<AppServices | null>(null);
 export const AccountContext = createContext<Account | null>(null);
-
-function useProvided<T>(context: Context<T | null>): T {
-  const value = useContext(context);
-  if (!value) throw new Error('This hook is used outside its provider.');
-  return value;
-}
 
 export function usePorts(): Ports {
   return useProvided(ServicesContext).ports;

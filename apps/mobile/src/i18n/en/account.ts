@@ -1,1 +1,61 @@
-export const account = {};
+export const account = {
+  tabs: {
+    home: 'Home',
+    meds: 'Meds',
+    labs: 'Labs',
+    patients: 'Patients',
+    chat: 'Chat',
+    profile: 'Profile',
+  },
+  roles: { patient: 'Patient', doctor: 'Doctor' },
+  welcome: {
+    tagline: 'Daily care for your kidneys or transplant',
+    language: 'Language',
+    doses: { title: 'Every dose on time', detail: 'Reminders that need no signal' },
+    results: { title: 'Your results in one place', detail: 'eGFR, labs and scans, with trends' },
+    doctor: { title: 'Your doctor close by', detail: 'They see how you are and reply in chat' },
+  },
+  createAccount: 'Create account',
+  signIn: 'Sign in',
+  signInTitle: 'Sign in',
+  email: 'Email',
+  password: 'Password',
+  passwordHint: 'At least {{min}} characters',
+  emailMeACode: 'Email me a code',
+  forgotPassword: 'Forgot your password? Sign in with a code, and set a new one.',
+  signUp: { role: 'I am a', roleHint: 'This cannot be changed later', name: 'Full name' },
+  disclaimer: {
+    title: 'Before you start',
+    text: 'Glomera is a tool for monitoring and for contact between patient and doctor. It does not diagnose or treat. Never change the dose of a vital drug without consulting your doctor. In an emergency, call emergency services.',
+    accept: 'I understand and accept this',
+  },
+  code: {
+    title: 'Check your email',
+    sentTo: 'We wrote to {{email}}. Enter the 6-digit code from that email.',
+    label: 'Code',
+    newPassword: 'New password',
+    newPasswordHint: 'Only if you want to change it. At least {{min}} characters.',
+    help: 'A code works for 10 minutes. If none arrives, check the address and your spam folder.',
+    sendAgain: 'Send a new code',
+    sentAgain: 'A new code is on its way.',
+  },
+  expired: {
+    title: 'Please sign in again',
+    patient: 'Your records and unsent changes are safe on this phone, and reminders still ring.',
+    doctor: 'Your unsent changes are safe on this phone.',
+  },
+  signOut: {
+    title: 'Sign out?',
+    action: 'Sign out',
+    unsent_one: '{{count}} change has not been sent yet and will be lost.',
+    unsent_other: '{{count}} changes have not been sent yet and will be lost.',
+    patient:
+      'Dose reminders will stop, and your records will be removed from this phone. What was sent stays in your account.',
+    doctor: 'Patient data and chats will be removed from this phone. They stay in your account.',
+  },
+  storage: {
+    title: 'Your records could not be opened',
+    message:
+      'Nothing has been lost. Check that the phone has free space, then try again or restart it.',
+  },
+};

@@ -1,1 +1,30 @@
-export const sync = {};
+export const sync = {
+  offline: 'Offline · {{detail}}',
+  showingSaved: 'showing saved data',
+  unsent_one: '{{count}} change not sent yet',
+  unsent_other: '{{count}} changes not sent yet',
+  refused_one: '{{count}} change was not accepted',
+  refused_other: '{{count}} changes were not accepted',
+  overruled_one: '{{count}} edit gave way to a newer one',
+  overruled_other: '{{count}} edits gave way to newer ones',
+  overruledMessage:
+    'This was also changed on another device, and the newer change was kept. Please check that it is right.',
+  loadingHistory: 'Loading your history · {{percent}}',
+  allSent: 'Everything is sent',
+  explanation:
+    'What you enter is saved on this phone at once, and is sent by itself when there is a connection. Nobody else sees it until then.',
+  now: 'Sync now',
+  discard: {
+    title: 'Discard this change?',
+    message: 'What you entered will be lost, and the record goes back to how it was.',
+    action: 'Discard',
+  },
+  kinds: {
+    egfr: 'eGFR',
+    medication: 'Medication',
+    dose: 'Dose',
+    wellbeing: 'Well-being',
+    lab: 'Lab result',
+    vital: 'Vitals',
+  },
+};

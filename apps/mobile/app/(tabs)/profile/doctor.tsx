@@ -1,0 +1,1 @@
+export { MyDoctorScreen as default } from '../../../src/features/links/my-doctor-screen';

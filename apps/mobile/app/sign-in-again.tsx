@@ -1,0 +1,1 @@
+export { SignInAgainScreen as default } from '../src/features/account/sign-in-again-screen';

@@ -1,0 +1,39 @@
+import '../global.css';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { OverlaySlot } from './features/shell/root-layout';
+import type { Ports } from './platform/ports';
+import { ServicesContext, startServices, type AppServices } from './session/app-context';
+import { useAppFonts } from './ui/theme/use-app-fonts';
+
+const routes = require.context('../app');
+
+void preventAutoHideAsync();
+
+interface Props {
+  ports: Ports;
+  /** Drawn over every screen, with the app's theme and language. */
+  children?: ReactNode;
+}
+
+export function App({ ports, children }: Props): ReactNode {
+  const [services, setServices] = useState<AppServices | null>(null);
+  const hasFonts = useAppFonts();
+
+  useEffect(() => {
+    onlineManager.setEventListener(ports.device.onNetworkChange);
+    focusManager.setEventListener(ports.device.onForegroundChange);
+    void startServices(ports).then(setServices);
+  }, [ports]);
+
+  if (!services || !hasFonts) return null;
+  return (
+    <ServicesContext value={services}>
+      <OverlaySlot value={children}>
+        <ExpoRoot context={routes} />
+      </OverlaySlot>
+    </ServicesContext>
+  );
+}

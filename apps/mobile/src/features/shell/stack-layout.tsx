@@ -1,0 +1,12 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+/** Each screen draws its own header. */
+export const SCREEN_OPTIONS = { headerShown: false };
+
+/** A screen opened by a link or a notification still has its tab's first screen behind it. */
+export const TAB_STACK_SETTINGS = { anchor: 'index' };
+
+export function StackLayout(): ReactNode {
+  return <Stack screenOptions={SCREEN_OPTIONS} />;
+}

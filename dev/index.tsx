@@ -1,0 +1,26 @@
+import '@expo/metro-runtime';
+import { App } from '@glomera/mobile/src/app';
+import { createExpoPorts } from '@glomera/mobile/src/platform/expo/expo-ports';
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { backendAddress } from './backend-address';
+import { CaughtCodeBanner, showingCaughtCodes } from './overlay/caught-code';
+import { OnlyTab } from './overlay/only-tab';
+import { browserStandIns } from './stand-ins/browser';
+
+const isBrowser = Platform.OS === 'web';
+const real = createExpoPorts(backendAddress());
+
+const ports = {
+  ...real,
+  ...(isBrowser && browserStandIns(real)),
+  server: showingCaughtCodes(real.server),
+};
+
+const app = (
+  <App ports={ports}>
+    <CaughtCodeBanner />
+  </App>
+);
+
+registerRootComponent(() => (isBrowser ? <OnlyTab>{app}</OnlyTab> : app));

@@ -1,0 +1,9 @@
+import type { Ports } from '@glomera/mobile/src/platform/ports';
+import { browserSecureStore } from './secure-store';
+
+/** Takes the place of what only a phone has. */
+export function browserStandIns(real: Ports): Partial<Ports> {
+  return {
+    secureStore: browserSecureStore(real.plainStore),
+  };
+}
