@@ -1,8 +1,23 @@
 import { z } from 'zod';
+import type { Instant } from '../time/clock';
+import { addDays, type Day } from '../time/days';
+import { wallClockInstant } from '../time/wall-clock';
 import { doseStatusAt, type DueDose } from './dose-status';
 
 export const doseCountsSchema = z.object({ taken: z.int(), missed: z.int(), skipped: z.int() });
 export type DoseCounts = z.infer<typeof doseCountsSchema>;
+
+/** "The last `days` days": the patient's local days up to and including today. `to` is exclusive. */
+export function adherenceWindow(
+  days: number,
+  today: Day,
+  zone: string,
+): { from: Instant; to: Instant } {
+  return {
+    from: wallClockInstant(addDays(today, 1 - days), '00:00', zone),
+    to: wallClockInstant(addDays(today, 1), '00:00', zone),
+  };
+}
 
 export function countDoses(doses: Iterable<DueDose>, now: number): DoseCounts {
   const counts = { taken: 0, missed: 0, skipped: 0 };

@@ -22,6 +22,10 @@ export const doseEventSchema = z
     doseAmount: doseAmountSchema,
     doseUnit: regimenSchema.shape.doseUnit,
     critical: z.boolean(),
+    /** When the regimen that made this event took effect. It tells a stale phone's event apart. */
+    regimenStart: instantSchema.nullable().default(null),
+    /** On a lab day `dueAt` follows the blood draw. This keeps the time that the dose usually has. */
+    labHold: z.object({ usualAt: instantSchema, waiting: z.boolean() }).nullable().default(null),
   })
   .superRefine((dose, context) => {
     const refuse = (field: string, message: string): void =>

@@ -3,6 +3,7 @@ import type { Instant } from '../time/clock';
 import { daySortTime } from '../time/days';
 import { doseEventId, doseEventSchema } from './dose-event';
 import { egfrResultSchema } from './egfr-result';
+import { labDaySchema } from './lab-day';
 import { labResultSchema } from './lab-result';
 import { medicationSchema } from './medication';
 import { vitalSchema } from './vital';
@@ -15,6 +16,7 @@ export const RECORD_SCHEMAS = {
   dose: doseEventSchema,
   wellbeing: wellbeingEntrySchema,
   lab: labResultSchema,
+  labDay: labDaySchema,
   vital: vitalSchema,
 };
 
@@ -31,6 +33,7 @@ export type EgfrResult = Entity<'egfr'>;
 export type Medication = Entity<'medication'>;
 export type DoseEvent = Entity<'dose'>;
 export type WellbeingEntry = Entity<'wellbeing'>;
+export type LabDay = Entity<'labDay'>;
 export type LabResult = Entity<'lab'>;
 export type Vital = Entity<'vital'>;
 
@@ -60,6 +63,7 @@ export const RECORD_RULES: { [K in RecordKind]: KindRules<K> } = {
     derivedId: (entry, patientId) => wellbeingEntryId(patientId, entry.day),
     daily: true,
   },
+  labDay: { resource: 'lab-days', sortTime: ({ day }) => daySortTime(day) },
   lab: { resource: 'labs', sortTime: (lab) => daySortTime(lab.takenAt) },
   vital: { resource: 'vitals', sortTime: (vital) => vital.measuredAt, daily: true },
 };

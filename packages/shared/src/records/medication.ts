@@ -1,7 +1,11 @@
 import { z } from 'zod';
+import { findDrug } from '../doses/drug-names';
 import { problem, type ProblemCode } from '../input/problem';
 import { LIMITS } from '../limits';
-import { daySchema, instantSchema, textSchema, timeOfDaySchema } from '../primitives';
+import { daySchema, idSchema, instantSchema, textSchema, timeOfDaySchema } from '../primitives';
+
+export const MOST_TAPER_STEPS = 30;
+export const MOST_REGIMEN_STARTS = 20;
 
 export const doseAmountSchema = z.number().positive().max(10_000_000);
 export const slotKeySchema = z.string().regex(/^[a-z0-9]{1,8}$/);
@@ -20,7 +24,8 @@ export const regimenSchema = z.object({
   /** One per time: a key that survives an edit of the time, and an amount if not `doseAmount`. */
   slots: z
     .array(z.object({ key: slotKeySchema, amount: doseAmountSchema.nullable().default(null) }))
-    .max(LIMITS.timesPerDay),
+    .max(LIMITS.timesPerDay)
+    .default([]),
   /** Monday is 1 and Sunday is 7. */
   weekdays: z.array(z.int().min(1).max(7)).max(7).default([]),
   /** Every so many days, counted from `startDate`. */
@@ -30,15 +35,32 @@ export const regimenSchema = z.object({
     .array(
       z.object({ from: daySchema, amounts: z.array(doseAmountSchema).max(LIMITS.timesPerDay) }),
     )
-    .max(30)
+    .max(MOST_TAPER_STEPS)
     .default([]),
   startDate: daySchema,
   endDate: daySchema.nullable().default(null),
   status: z.enum(['active', 'paused', 'ended']),
+  /** The doctor's dose change that the patient last applied. */
+  appliedOrder: z
+    .object({ id: idSchema, revision: z.int().min(0) })
+    .nullable()
+    .default(null),
   regimenUpdatedAt: instantSchema,
+  /** When this regimen and the last few took effect, oldest first, by the patient's own clock. */
+  regimenStarts: z.array(instantSchema).max(MOST_REGIMEN_STARTS).default([]),
 });
 
 export type Regimen = z.infer<typeof regimenSchema>;
+
+/** A writer may give only a name and times. */
+function withDerivedParts<R extends Regimen>(regimen: R): R {
+  const { name, substance, times, slots } = regimen;
+  return {
+    ...regimen,
+    substance: substance ?? findDrug(name)?.substance ?? null,
+    slots: slots.length > 0 ? slots : times.map((_, index) => ({ key: `t${index}`, amount: null })),
+  };
+}
 
 function checkSchedule(regimen: Regimen, context: z.RefinementCtx): void {
   const { times, slots, steps, scheduleType, startDate, endDate } = regimen;
@@ -66,8 +88,14 @@ export const medicationSchema = regimenSchema
     notes: textSchema(2000).nullable().default(null),
     /** A count in dose units. What is left follows from the doses taken since. */
     supply: z
-      .object({ amount: z.number().min(0).max(1_000_000_000), countedAt: instantSchema })
+      .object({
+        amount: z.number().min(0).max(1_000_000_000),
+        /** How much one tablet or capsule holds, if that is what was counted. */
+        perPiece: doseAmountSchema.nullable().default(null),
+        countedAt: instantSchema,
+      })
       .nullable()
       .default(null),
   })
+  .overwrite(withDerivedParts)
   .superRefine(checkSchedule);

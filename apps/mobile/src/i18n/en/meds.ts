@@ -1,1 +1,4 @@
-export const meds = {};
+export const meds = {
+  status: { paused: 'Paused', ended: 'Ended' },
+  criticalPaused: 'Critical medication paused',
+};

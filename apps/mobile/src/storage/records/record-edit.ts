@@ -3,7 +3,9 @@ import {
   decidedAt,
   invalidInput,
   isKind,
+  medicationSchema,
   mergeRecords,
+  MOST_REGIMEN_STARTS,
   parseRecord,
   regimenSchema,
   stampAfter,
@@ -15,7 +17,7 @@ import {
 import { dequal } from 'dequal/lite';
 
 type WithoutStamps<T> = T extends unknown
-  ? Omit<T, 'regimenUpdatedAt' | 'answeredAt' | 'criticalAt'>
+  ? Omit<T, 'regimenUpdatedAt' | 'regimenStarts' | 'answeredAt' | 'criticalAt'>
   : never;
 
 /** A record's content. The times that decide conflicts are set here, never by a screen. */
@@ -33,12 +35,15 @@ export interface RecordEdit<K extends RecordKind = RecordKind> {
   generatedFrom?: Instant;
 }
 
-function regimenStamp(draft: object, previous: SyncRecord | undefined, now: Instant): Instant {
+function regimenStamps(draft: object, previous: SyncRecord | undefined, now: Instant): object {
   const before = regimenSchema.safeParse(previous?.data).data;
-  if (!before) return now;
-  const { regimenUpdatedAt } = before;
-  const after = regimenSchema.safeParse({ ...draft, regimenUpdatedAt }).data;
-  return dequal(before, after) ? regimenUpdatedAt : now;
+  const kept = { regimenUpdatedAt: before?.regimenUpdatedAt, regimenStarts: before?.regimenStarts };
+  const after = regimenSchema.safeParse(
+    medicationSchema.safeParse({ ...draft, ...kept }).data,
+  ).data;
+  if (before && dequal(before, after)) return kept;
+  const earlier = (kept.regimenStarts ?? []).filter((start) => start < now);
+  return { regimenUpdatedAt: now, regimenStarts: [...earlier, now].slice(-MOST_REGIMEN_STARTS) };
 }
 
 function withStamps(
@@ -58,7 +63,7 @@ function withStamps(
   if (kind === 'medication' && data) {
     return {
       ...record,
-      data: { ...data, regimenUpdatedAt: regimenStamp(data, previous, updatedAt) },
+      data: { ...data, ...regimenStamps(data, previous, updatedAt) },
     };
   }
   if (kind === 'wellbeing' && data && 'level' in data && data.level === 'critical') {
