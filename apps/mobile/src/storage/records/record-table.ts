@@ -63,7 +63,7 @@ export class RecordTable {
       [kind, window.from ?? '', window.to ?? LAST, firstKey, firstKey + LAST, window.limit ?? -1],
     );
     const records = await this.vault.openAll<SyncRecord<K>>(rows);
-    return records.map(toEntity).filter((entity) => entity !== null);
+    return records.map(toEntity).filter((entity): entity is Entity<K> => entity !== null);
   }
 
   /** Sealing is the slow part, so a large batch is sealed before its transaction starts. */
