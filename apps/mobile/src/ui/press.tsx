@@ -1,29 +1,44 @@
-import type { ReactNode } from 'react';
+import { cssInterop } from 'nativewind';
+import { useState, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { cx } from './cx';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { haptics } from './haptics';
 
-interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+type Replaced = 'style' | 'children' | 'onPress' | 'onPressIn' | 'onPressOut';
+
+interface Props extends Omit<PressableProps, Replaced> {
   onPress?: () => unknown;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-const SHRINK = 'scale-100 transition-transform duration-[120ms] active:scale-[0.97]';
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+const AT_REST = {
+  transform: [{ scale: 1 }],
+  transitionProperty: 'transform',
+  transitionDuration: 120,
+} as const;
+const SHRUNK = { transform: [{ scale: 0.97 }] };
+const DIMMED = { opacity: 0.7 };
 
 /** The base of everything that can be tapped. A button, unless given another role. */
-export function Press({ className, onPress, ...props }: Props): ReactNode {
-  const feedback = useReducedMotion() ? 'active:opacity-70' : SHRINK;
+export function Press({ style, onPress, ...props }: Props): ReactNode {
+  const [pressed, setPressed] = useState(false);
+  const feedback = useReducedMotion() ? DIMMED : SHRUNK;
   return (
-    <Pressable
+    <AnimatedPressable
       role="button"
       {...props}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
       onPress={() => {
         if (props['aria-checked'] !== undefined) haptics.select();
         onPress?.();
       }}
-      className={cx(feedback, className)}
+      style={[style, AT_REST, pressed && feedback]}
     />
   );
 }
+
+cssInterop(Press, { className: 'style' });
