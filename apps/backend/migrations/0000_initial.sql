@@ -1,0 +1,119 @@
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"doctor_id" uuid,
+	"area" text NOT NULL,
+	"read_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"user_id" uuid,
+	"sign_up" jsonb,
+	"code_hash" text NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "revoked_sessions" (
+	"family_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"device_name" text NOT NULL,
+	"family_hash" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"generation" integer DEFAULT 0 NOT NULL,
+	"received_at" timestamp with time zone,
+	"locked" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"refreshed_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sessions_family" UNIQUE("family_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"role" text NOT NULL,
+	"display_name" text NOT NULL,
+	"birth_date" date,
+	"sex" text,
+	"creatinine_unit" text NOT NULL,
+	"locale" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"organ" text,
+	"transplant_date" date,
+	"allergies" text,
+	"clinic_phone" text,
+	"email_alerts" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"deleted_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "doctor_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"accepted_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "invite_codes" (
+	"code" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"used_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "record_heads" (
+	"patient_id" uuid PRIMARY KEY NOT NULL,
+	"seq" bigint DEFAULT 0 NOT NULL,
+	"last_sync_at" timestamp with time zone,
+	"unheard_after" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "records" (
+	"patient_id" uuid NOT NULL,
+	"seq" bigint NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"sort_time" timestamp with time zone,
+	"undone_at" timestamp with time zone,
+	"version" integer NOT NULL,
+	"kind" text COLLATE "C" NOT NULL,
+	"id" text COLLATE "C" NOT NULL,
+	"status" text COLLATE "C",
+	"data" json,
+	"writers" json NOT NULL,
+	CONSTRAINT "records_pkey" PRIMARY KEY("patient_id","kind","id")
+);
+--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_doctor_id_users_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doctor_links" ADD CONSTRAINT "doctor_links_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doctor_links" ADD CONSTRAINT "doctor_links_doctor_id_users_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_doctor_id_users_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_used_by_users_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_heads" ADD CONSTRAINT "record_heads_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_entries_patient" ON "audit_entries" USING btree ("patient_id","read_at");--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE deleted_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "doctor_links_current" ON "doctor_links" USING btree ("patient_id") WHERE status <> 'ended';--> statement-breakpoint
+CREATE INDEX "doctor_links_doctor" ON "doctor_links" USING btree ("doctor_id","status");--> statement-breakpoint
+CREATE INDEX "invite_codes_doctor" ON "invite_codes" USING btree ("doctor_id","expires_at");--> statement-breakpoint
+CREATE INDEX "records_changes" ON "records" USING btree ("patient_id","seq");--> statement-breakpoint
+CREATE INDEX "records_window" ON "records" USING btree ("patient_id","kind","sort_time","status");

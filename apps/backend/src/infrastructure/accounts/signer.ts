@@ -1,0 +1,84 @@
+import { createHmac, createSecretKey, hash, randomBytes, type KeyObject } from 'node:crypto';
+import { SECOND_MS, type Role } from '@glomera/shared';
+import { Inject, Injectable } from '@nestjs/common';
+import { JwtService } from '@nestjs/jwt';
+import type { Caller } from '../../domain/access';
+import { ACCESS_TOKEN_MS } from '../../domain/accounts/lifetimes';
+import { Clock } from '../../domain/clock';
+import { SETTINGS, type Settings } from '../../settings';
+
+/** `family.secret`: the family names a sign-in, and the secret changes with each refresh. */
+export interface RefreshToken {
+  text: string;
+  family: string;
+  familyHash: string;
+  hash: string;
+}
+
+interface Claims {
+  sub: string;
+  sid: string;
+  role: Role;
+  gen: number;
+}
+
+function deriveKey(secret: string, purpose: string): KeyObject {
+  return createSecretKey(createHmac('sha256', secret).update(purpose).digest());
+}
+
+/** Everything that is made or checked with the server's secret. */
+@Injectable()
+export class Signer {
+  private readonly jwt: JwtService;
+  private readonly digestKey: KeyObject;
+
+  constructor(
+    @Inject(SETTINGS) { secret }: Settings,
+    private readonly clock: Clock,
+  ) {
+    this.jwt = new JwtService({ secret: deriveKey(secret, 'access tokens') });
+    this.digestKey = deriveKey(secret, 'digests');
+  }
+
+  /** Keyed, so that a copy of the database is no help in guessing a short code or an address. */
+  digest(...parts: string[]): string {
+    return createHmac('sha256', this.digestKey).update(JSON.stringify(parts)).digest('base64url');
+  }
+
+  accessToken({ userId, sessionId, role }: Caller, generation: number): string {
+    const claims: Claims = { sub: userId, sid: sessionId, role, gen: generation };
+    const iat = this.seconds();
+    return this.jwt.sign({ ...claims, iat, exp: iat + ACCESS_TOKEN_MS / SECOND_MS });
+  }
+
+  readAccessToken(token: string): { caller: Caller; generation: number } | undefined {
+    try {
+      const { sub, sid, role, gen } = this.jwt.verify<Claims>(token, {
+        algorithms: ['HS256'],
+        clockTimestamp: this.seconds(),
+      });
+      return { caller: { userId: sub, sessionId: sid, role }, generation: gen };
+    } catch {
+      return undefined;
+    }
+  }
+
+  firstRefreshToken(): RefreshToken {
+    const random = (): string => randomBytes(32).toString('base64url');
+    return this.readRefreshToken(`${random()}.${random()}`);
+  }
+
+  /** Derived from its predecessor, so that a repeated request gets the same answer. */
+  nextRefreshToken({ family, text }: RefreshToken): RefreshToken {
+    return this.readRefreshToken(`${family}.${this.digest('refresh', text)}`);
+  }
+
+  readRefreshToken(text: string): RefreshToken {
+    const [family = ''] = text.split('.');
+    return { text, family, familyHash: hash('sha256', family), hash: hash('sha256', text) };
+  }
+
+  private seconds(): number {
+    return Math.floor(this.clock.now() / SECOND_MS);
+  }
+}

@@ -1,0 +1,6 @@
+export { ApiClient } from '@glomera/dev/server/api-client';
+export { refusal } from './refusal';
+export * from './sample-records';
+export { START, TestApi, useApi } from './test-api';
+export { TestSocket } from './test-socket';
+export { PASSWORD, TestUser } from './test-user';
