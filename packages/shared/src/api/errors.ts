@@ -22,6 +22,8 @@ export const API_ERRORS = {
   invite_invalid: [404, 'The invite code is unknown, used or expired.'],
   already_linked: [409, 'End your current link or request first.'],
   link_not_pending: [409, 'This request is no longer waiting.'],
+  not_your_message: [403, 'Only its sender can change a message.'],
+  message_changed: [409, 'This message was edited on another device meanwhile.'],
   flag_changed: [409, 'A new reading has joined this flag. Read it, then review again.'],
 
   file_too_large: [413, 'A file holds at most 15 MiB.'],

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CHAT_CLIENT_EVENTS, type ChatServerEvents } from './chat';
 import type { Envelope } from './errors';
 import type { DoctorLink } from './links';
 
@@ -7,10 +8,11 @@ export const SOCKET_PATH = '/socket';
 /** What a client may send, and what each is answered with. `auth` comes first. */
 export const CLIENT_EVENTS = {
   auth: { data: z.object({ accessToken: z.string().max(2000) }), reply: z.null() },
+  ...CHAT_CLIENT_EVENTS,
 } satisfies Record<string, { data: z.ZodType; reply: z.ZodType }>;
 
 /** What the server sends unasked. */
-export interface ServerEvents {
+export interface ServerEvents extends ChatServerEvents {
   /** To the patient's other devices and to their doctor. */
   'records.changed': { patientId: string };
   /** To the user's devices and to whoever they are linked with. */

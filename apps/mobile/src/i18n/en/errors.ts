@@ -23,6 +23,8 @@ export const errors = {
   invite_invalid: 'This code is unknown, used or expired. Ask your doctor for a new one.',
   already_linked: 'You already have a doctor or a request. End that first.',
   link_not_pending: 'This request is no longer waiting.',
+  not_your_message: 'Only its sender can change a message.',
+  message_changed: 'You edited this on another device meanwhile.',
   flag_changed: 'A new reading has just joined this flag. Read it, then mark it reviewed.',
 
   file_too_large: 'This file is too large. The limit is 15 MB.',
