@@ -1,10 +1,14 @@
+import { startChat } from '../features/chat/start-chat';
 import type { Ports } from '../platform/ports';
+import type { Chat } from '../storage/chat/chat';
 import { openCoreAccount, type CoreAccount } from './core-account';
 import type { AccountKeeper } from './session';
 import { stayCurrent } from './stay-current';
 
 /** The core, and the features' services that run with no screen, also behind a locked one. */
-export type Account = CoreAccount;
+export interface Account extends CoreAccount {
+  chat: Chat;
+}
 
 export function createAccountKeeper(ports: Ports): AccountKeeper<Account> {
   return {
@@ -12,6 +16,7 @@ export function createAccountKeeper(ports: Ports): AccountKeeper<Account> {
       const core = await openCoreAccount(ports, source);
       const account: Account = {
         ...core,
+        chat: startChat(core, ports),
       };
       stayCurrent(core, ports.device, source.http);
       return account;

@@ -14,6 +14,20 @@ export const MIGRATIONS: readonly string[] = [
   );
   CREATE INDEX records_by_time ON records (kind, sort_time, key);
 
+  CREATE TABLE threads (id TEXT PRIMARY KEY, sealed BLOB NOT NULL);
+
+  CREATE TABLE messages (
+    id TEXT NOT NULL,
+    thread_id TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    change_id INTEGER NOT NULL,
+    sealed BLOB NOT NULL,
+    PRIMARY KEY (id, thread_id)
+  );
+  CREATE INDEX messages_in_order ON messages (thread_id, position);
+  CREATE INDEX instructions ON messages (thread_id) WHERE kind = 'instruction';
+
   CREATE TABLE outbox (
     revision INTEGER PRIMARY KEY AUTOINCREMENT,
     lane TEXT NOT NULL,

@@ -71,6 +71,11 @@ export class Outbox<Payload> {
     return new Map(entries.map((entry) => [entry.key, entry]));
   }
 
+  /** The entries whose key starts with `keyStart`, oldest first. */
+  under(sql: SqlConnection, keyStart: string): Promise<OutboxEntry<Payload>[]> {
+    return this.select(sql, 'instr(key, ?) = 1 ORDER BY revision', keyStart);
+  }
+
   /** Clears by revision, so an edit made during a send stays. Returns the revisions cleared. */
   async clear(transaction: Transaction, revisions: number[]): Promise<Set<number>> {
     const cleared = await transaction.query<{ revision: number }>(
