@@ -19,6 +19,10 @@ export interface ServerEvents extends ChatServerEvents {
   'profile.changed': { userId: string };
   /** A file has arrived whole. To whoever may read it. */
   'attachment.ready': { attachmentId: string };
+  /** To the doctor: a flag or a figure in the patient's row has changed. */
+  'worklist.changed': { patientId: string };
+  /** To both sides of the link. */
+  'targets.changed': { patientId: string };
   'link.changed': Pick<DoctorLink, 'id' | 'patientId' | 'doctorId' | 'status'>;
 }
 

@@ -26,16 +26,18 @@ describe('a tacrolimus target', () => {
   });
 
   it.each([
-    [null, 5.9, 'below'],
-    [null, 6, null],
-    [null, 10, null],
-    [null, 10.1, 'above'],
+    [undefined, 5.9, 'below'],
+    [undefined, 6, null],
+    [undefined, 10, null],
+    [undefined, 10.1, 'above'],
     ['<', 6, 'below'],
+    ['<=', 6, null],
     ['<', 12, null],
+    ['>=', 10, null],
     ['>', 10, 'above'],
     ['>', 2, null],
-  ] as const)('places %s %f as %s', (bound, level, side) => {
-    expect(sideOfTarget({ level, bound }, target)).toBe(side);
+  ] as const)('places %s %f as %s', (comparator, value, side) => {
+    expect(sideOfTarget({ value, comparator }, target)).toBe(side);
   });
 });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { problem } from '../input/problem';
+import type { Comparator } from '../labs/lab-spellings';
 import { daySchema } from '../primitives';
 import { addDays, daysBetween, type Day } from '../time/days';
 import { mean, sampleDeviation } from './statistics';
@@ -29,13 +30,14 @@ export function targetOn(targets: readonly TacrolimusTarget[], day: Day): Tacrol
 
 /** A level printed as `<2` or `>30` is outside only if every value it could stand for is. */
 export function sideOfTarget(
-  { level, bound }: { level: number; bound?: '<' | '>' | null },
-  { min, max }: Pick<TacrolimusTarget, 'min' | 'max'>,
+  { value, comparator }: { value: number; comparator?: Comparator },
+  { min, max }: TacrolimusTarget,
 ): 'below' | 'above' | null {
-  if (bound === '<') return level <= min ? 'below' : null;
-  if (bound === '>') return level >= max ? 'above' : null;
-  if (level < min) return 'below';
-  return level > max ? 'above' : null;
+  if (!comparator?.startsWith('>') && (comparator === '<' ? value <= min : value < min))
+    return 'below';
+  if (!comparator?.startsWith('<') && (comparator === '>' ? value >= max : value > max))
+    return 'above';
+  return null;
 }
 
 /** The coefficient of variation, in percent. */
@@ -47,7 +49,7 @@ export function troughVariability(troughs: readonly Trough[]): number | null {
 
 function shareInRange(start: number, end: number, target: TacrolimusTarget): number {
   const [low, high] = [Math.min(start, end), Math.max(start, end)];
-  if (low === high) return sideOfTarget({ level: low }, target) ? 0 : 1;
+  if (low === high) return sideOfTarget({ value: low }, target) ? 0 : 1;
   return Math.max(0, Math.min(high, target.max) - Math.max(low, target.min)) / (high - low);
 }
 
