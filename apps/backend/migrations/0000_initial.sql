@@ -61,6 +61,40 @@ CREATE TABLE "users" (
 	"deleted_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"thread_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"body" text NOT NULL,
+	"attachment_id" uuid,
+	"trends" jsonb,
+	"instruction_id" uuid,
+	"instruction" jsonb,
+	"sent_at" timestamp with time zone NOT NULL,
+	"read_at" timestamp with time zone,
+	"edited_at" timestamp with time zone,
+	"deleted_at" timestamp with time zone,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"position" integer NOT NULL,
+	"change_id" integer NOT NULL,
+	CONSTRAINT "messages_pkey" PRIMARY KEY("thread_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "presence" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"heard_by" jsonb NOT NULL,
+	"heard_at" bigint NOT NULL,
+	"last_seen_at" timestamp with time zone NOT NULL,
+	"online" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"last_change_id" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "doctor_links" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"patient_id" uuid NOT NULL,
@@ -103,6 +137,10 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_patient_id_users_id_fk
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_doctor_id_users_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presence" ADD CONSTRAINT "presence_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_id_doctor_links_id_fk" FOREIGN KEY ("id") REFERENCES "public"."doctor_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doctor_links" ADD CONSTRAINT "doctor_links_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doctor_links" ADD CONSTRAINT "doctor_links_doctor_id_users_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_doctor_id_users_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -112,8 +150,21 @@ ALTER TABLE "records" ADD CONSTRAINT "records_patient_id_users_id_fk" FOREIGN KE
 CREATE INDEX "audit_entries_patient" ON "audit_entries" USING btree ("patient_id","read_at");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX "messages_position" ON "messages" USING btree ("thread_id","position");--> statement-breakpoint
+CREATE INDEX "messages_change" ON "messages" USING btree ("thread_id","change_id");--> statement-breakpoint
+CREATE INDEX "messages_sender" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "messages_unread" ON "messages" USING btree ("thread_id") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "messages_instructions" ON "messages" USING btree ("thread_id","sent_at") WHERE kind = 'instruction';--> statement-breakpoint
+CREATE INDEX "presence_heard" ON "presence" USING btree ("online","heard_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "doctor_links_current" ON "doctor_links" USING btree ("patient_id") WHERE status <> 'ended';--> statement-breakpoint
+CREATE INDEX "doctor_links_patient" ON "doctor_links" USING btree ("patient_id");--> statement-breakpoint
 CREATE INDEX "doctor_links_doctor" ON "doctor_links" USING btree ("doctor_id","status");--> statement-breakpoint
 CREATE INDEX "invite_codes_doctor" ON "invite_codes" USING btree ("doctor_id","expires_at");--> statement-breakpoint
 CREATE INDEX "records_changes" ON "records" USING btree ("patient_id","seq");--> statement-breakpoint
-CREATE INDEX "records_window" ON "records" USING btree ("patient_id","kind","sort_time","status");
+CREATE INDEX "records_window" ON "records" USING btree ("patient_id","kind","sort_time","status");--> statement-breakpoint
+CREATE VIEW "public"."instructions" AS (
+  select id, thread_id, instruction->>'type' as type, instruction->>'status' as status, revision,
+    nullif(instruction->'doseChange', 'null') as dose_change,
+    (instruction->>'revisedAt')::timestamptz as revised_at, read_at,
+    (instruction->>'ackAt')::timestamptz as ack_at, deleted_at as withdrawn_at
+  from messages where kind = 'instruction');

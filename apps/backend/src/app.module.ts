@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from './modules/accounts.module';
+import { ChatModule } from './modules/chat.module';
 import { LinksModule } from './modules/links.module';
 import { RecordsModule } from './modules/records.module';
 
@@ -9,6 +10,7 @@ import { RecordsModule } from './modules/records.module';
     AccountsModule,
     LinksModule,
     RecordsModule,
+    ChatModule,
   ],
 })
 export class AppModule {}

@@ -6,7 +6,7 @@ import { messageSchema, type Message } from './message';
 export const HEARTBEAT_EVERY_MS = 20 * SECOND_MS;
 export const OFFLINE_AFTER_MS = 60 * SECOND_MS;
 
-const PREVIEW_CHARACTERS = 100;
+export const PREVIEW_CHARACTERS = 100;
 
 export const presenceSchema = z.object({
   userId: idSchema,

@@ -18,6 +18,7 @@ export const doctorLinks = pgTable(
     uniqueIndex('doctor_links_current')
       .on(table.patientId)
       .where(sql`status <> 'ended'`),
+    index('doctor_links_patient').on(table.patientId),
     index('doctor_links_doctor').on(table.doctorId, table.status),
   ],
 );
