@@ -7,6 +7,7 @@ import { Icon, IconTile, type Glyph } from './icon';
 import { Press } from './press';
 import { Text } from './text';
 import type { Tone } from './theme/tones';
+import { useLargeText } from './use-cramped';
 
 export interface RowProps extends Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
@@ -41,6 +42,7 @@ export function Row(props: RowProps): ReactNode {
     disabled,
     ...aria
   } = props;
+  const isLarge = useLargeText();
   const className = cx(
     'min-h-14 flex-row items-center gap-3 py-2.5',
     use(RowLines) && 'border-t border-divider',
@@ -48,7 +50,7 @@ export function Row(props: RowProps): ReactNode {
   );
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={danger ? 'urgent' : tone} />)}
+      {leading ?? (icon && !isLarge && <IconTile icon={icon} tone={danger ? 'urgent' : tone} />)}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="strong" color={danger ? 'urgent' : 'ink'} className="max-w-full">

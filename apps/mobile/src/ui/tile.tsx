@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card } from './card';
 import { DASH, Text } from './text';
 import { tones, type Severity } from './theme/tones';
-import { useCramped } from './use-cramped';
+import { useLargeText } from './use-cramped';
 
 interface Props {
   label: string;
@@ -18,7 +18,7 @@ interface Props {
 export function Tile({ label, value, detail, tone, onPress }: Props): ReactNode {
   const color = tone ? tones[tone].text : 'ink';
   return (
-    <Card onPress={onPress} className={useCramped(280) ? 'w-full' : 'grow basis-2/5'}>
+    <Card onPress={onPress} className={useLargeText() ? 'w-full' : 'grow basis-2/5'}>
       <Text variant="detail">{label}</Text>
       <Text variant="value" color={value === null ? 'muted' : color}>
         {value ?? DASH}

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import type { Day } from '../time/days';
 import { readDay } from './day';
 import { readDecimal } from './decimal';
-import type { Reading } from './problem';
+import { problem, type Reading } from './problem';
 import { readTimeOfDay } from './time-of-day';
 
 /** A form field that holds text and yields what `read` makes of it. Pipe it into the rule. */
@@ -27,3 +28,8 @@ export const typedDecimal = typedField(readDecimal);
 export const typedAmount = typedField((text) => readDecimal(text, { mayBeThousands: true }));
 export const typedDay = typedField(readDay);
 export const typedTime = typedField(readTimeOfDay);
+
+/** The day of something that has already happened. */
+export function typedDayUpTo(today: Day): z.ZodType<Day, string> {
+  return typedDay.refine((day) => day <= today, problem('future_date'));
+}

@@ -1,1 +1,8 @@
-export const home = {};
+export const home = {
+  greeting: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+    night: 'Hello, {{name}}',
+  },
+};

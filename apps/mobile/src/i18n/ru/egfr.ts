@@ -1,3 +1,44 @@
 import type { Russian } from '../russian';
 
-export const egfr: Russian<'egfr'> = {};
+export const egfr: Russian<'egfr'> = {
+  name: 'СКФ',
+  unit: 'мл/мин/1,73 м²',
+  kidneyFunction: 'Работа почек',
+  newCalculation: 'Новый расчёт',
+  reading: 'СКФ {{egfr}}, стадия {{stage}}',
+  noReading: 'СКФ ещё не рассчитана',
+  was: 'было {{egfr}} ({{day}})',
+  units: { mgdl: 'мг/дл', umol: 'мкмоль/л' },
+  sexes: { female: 'Женский', male: 'Мужской' },
+  stages: {
+    G1: 'Нормальная или высокая',
+    G2: 'Незначительно снижена',
+    G3a: 'Умеренно снижена',
+    G3b: 'Существенно снижена',
+    G4: 'Резко снижена',
+    G5: 'Критически снижена',
+  },
+  calculator: {
+    title: 'Расчёт СКФ',
+    editTitle: 'Изменить результат',
+    creatinine: 'Креатинин',
+    unit: 'Единицы',
+    age: 'Возраст',
+    sex: 'Пол',
+    drawn: 'Дата анализа',
+    waiting: 'Укажите креатинин, возраст и пол.',
+    roundedDown: 'Округлено вниз с {{exact}}',
+    save: 'Сохранить в историю',
+    caution: 'Это оценка, а не диагноз. Не меняйте дозы лекарств без врача.',
+  },
+  history: {
+    title: 'История СКФ',
+    results: 'Результаты',
+    creatinine: 'Креатинин {{value}} {{unit}}',
+    empty: 'Расчётов пока нет',
+    emptyHint: 'Введите креатинин из анализа крови, чтобы узнать, как работают почки.',
+    noneInRange: 'За этот период расчётов СКФ нет.',
+    deleteTitle: 'Удалить результат?',
+    deleteMessage: 'СКФ {{egfr}} от {{day}} исчезнет из истории и с графика.',
+  },
+};

@@ -1,0 +1,1 @@
+export { WellbeingCalendarScreen as default } from '../../../src/features/wellbeing/calendar-screen';

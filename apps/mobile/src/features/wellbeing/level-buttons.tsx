@@ -1,0 +1,64 @@
+import { wellbeingLevelSchema, type WellbeingLevel } from '@glomera/shared';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { cx } from '../../ui/cx';
+import { Icon } from '../../ui/icon';
+import { Press } from '../../ui/press';
+import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme/theme';
+import { tones } from '../../ui/theme/tones';
+import { useCramped } from '../../ui/use-cramped';
+import { LEVELS } from './levels';
+
+interface Props {
+  value: WellbeingLevel | undefined;
+  onChange: (level: WellbeingLevel) => void;
+}
+
+const SMALLER = { fontSize: 12, letterSpacing: -0.3 };
+
+export function LevelButtons({ value, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const narrow = useCramped();
+  const stacked = useCramped(315);
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('wellbeing.question')}
+      className={stacked ? undefined : cx('flex-row', narrow ? '-mx-2.5' : '-mx-1.5')}
+    >
+      {wellbeingLevelSchema.options.map((level) => {
+        const { text, fill } = tones[LEVELS[level].tone];
+        const chosen = level === value;
+        const color = chosen ? text : 'muted';
+        return (
+          <Press
+            key={level}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(level)}
+            className={cx(
+              'min-h-12 min-w-12 items-center py-2',
+              stacked ? 'flex-row gap-3 px-3' : 'grow gap-1',
+            )}
+          >
+            {chosen && (
+              <View
+                className="absolute inset-0 rounded-control border-2"
+                style={{ borderColor: colors[text], backgroundColor: colors[fill] }}
+              />
+            )}
+            <View>
+              <Icon icon={LEVELS[level].icon} size={28} color={color} />
+            </View>
+            <Text variant="caption" color={color} style={narrow && !stacked && SMALLER}>
+              {t(`wellbeing.level.${level}`)}
+            </Text>
+          </Press>
+        );
+      })}
+    </View>
+  );
+}
