@@ -1,9 +1,11 @@
 import type { Ports } from '@glomera/mobile/src/platform/ports';
+import { browserFiles } from './files';
 import { browserSecureStore } from './secure-store';
 
 /** Takes the place of what only a phone has. */
 export function browserStandIns(real: Ports): Partial<Ports> {
   return {
+    files: browserFiles,
     secureStore: browserSecureStore(real.plainStore),
   };
 }

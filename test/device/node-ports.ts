@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID, webcrypto } from 'node:crypto';
 import mitt from 'mitt';
 import initSqlJs from 'sql.js';
+import { nodeFiles } from './node-files';
 
 const NONCE_BYTES = 12;
 
@@ -53,6 +54,7 @@ export async function createNodePhone({ server, clock, timeZone = 'Europe/Moscow
     clock,
     server,
     cryptography,
+    files: nodeFiles(server),
     secureStore: memoryStore(),
     plainStore: memoryStore(),
     device: {

@@ -27,6 +27,16 @@ export function unwrap<T>(envelope: Envelope<T>): T {
   throw new ApiError(envelope.error);
 }
 
+/** Null unless the server itself answered: a proxy's error page or a hotel's login page is not. */
+export function readEnvelope<T>(body: string): Envelope<T> | null {
+  try {
+    const envelope = JSON.parse(body) as Envelope<T>;
+    return 'data' in envelope || envelope.error.code ? envelope : null;
+  } catch {
+    return null;
+  }
+}
+
 export class HttpClient {
   /** Whether the last attempt to reach the server did. */
   readonly reachable = createStore<boolean>(() => true);
@@ -53,7 +63,6 @@ export class HttpClient {
     return unwrap(envelope);
   }
 
-  /** Null unless the server itself answered: a proxy's error page or a hotel's login page is not. */
   private async exchange<T>(path: string, init: RequestInit): Promise<Envelope<T> | null> {
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
@@ -62,8 +71,7 @@ export class HttpClient {
         ...init,
         signal: timeout.signal,
       });
-      const envelope = (await response.json()) as Envelope<T>;
-      return 'data' in envelope || envelope.error.code ? envelope : null;
+      return readEnvelope(await response.text());
     } catch {
       return null;
     } finally {

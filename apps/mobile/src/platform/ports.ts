@@ -1,4 +1,5 @@
 import type { Clock, Locale } from '@glomera/shared';
+import type { FilesPort } from './files-port';
 
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
@@ -70,4 +71,6 @@ export interface CorePorts {
 }
 
 /** Everything that touches the device or the network. An entry point hands it to the app. */
-export type Ports = CorePorts;
+export interface Ports extends CorePorts {
+  files: FilesPort;
+}

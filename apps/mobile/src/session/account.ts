@@ -1,6 +1,8 @@
 import { startChat } from '../features/chat/start-chat';
+import { startFiles, wipeFiles } from '../features/files/start-files';
 import type { Ports } from '../platform/ports';
 import type { Chat } from '../storage/chat/chat';
+import type { FileService } from '../storage/files/file-service';
 import { openCoreAccount, type CoreAccount } from './core-account';
 import type { AccountKeeper } from './session';
 import { stayCurrent } from './stay-current';
@@ -8,6 +10,7 @@ import { stayCurrent } from './stay-current';
 /** The core, and the features' services that run with no screen, also behind a locked one. */
 export interface Account extends CoreAccount {
   chat: Chat;
+  files: FileService;
 }
 
 export function createAccountKeeper(ports: Ports): AccountKeeper<Account> {
@@ -17,10 +20,13 @@ export function createAccountKeeper(ports: Ports): AccountKeeper<Account> {
       const account: Account = {
         ...core,
         chat: startChat(core, ports),
+        files: startFiles(core, ports),
       };
       stayCurrent(core, ports.device, source.http);
       return account;
     },
-    async wipe() {},
+    async wipe() {
+      await wipeFiles(ports.files);
+    },
   };
 }

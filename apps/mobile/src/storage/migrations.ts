@@ -6,6 +6,8 @@ export const MIGRATIONS: readonly string[] = [
   `
   CREATE TABLE settings (name TEXT PRIMARY KEY, sealed BLOB NOT NULL);
 
+  CREATE TABLE files (id TEXT PRIMARY KEY, sealed BLOB NOT NULL);
+
   CREATE TABLE records (
     key TEXT PRIMARY KEY,
     kind TEXT NOT NULL,

@@ -1,1 +1,45 @@
-export const files = {};
+export const files = {
+  title: 'Files',
+  add: 'Add a photo or PDF',
+  count: '{{number}} of {{most}} files, each up to 15 MB',
+  full: 'A result holds {{most}} files. Remove one to add another.',
+  photo: 'Photo {{number}}',
+  file: 'File {{number}}',
+  remove: 'Remove file {{number}}',
+  source: {
+    camera: { title: 'Take a photo', detail: 'Lay the page flat, in good light' },
+    gallery: { title: 'Choose from gallery', detail: 'Location data is removed' },
+    pdf: { title: 'Choose a PDF', detail: 'Up to 15 MB' },
+  },
+  denied: {
+    camera: {
+      title: 'No access to the camera',
+      message: 'To take a photo, allow Glomera to use the camera in your phone’s settings.',
+    },
+    gallery: {
+      title: 'No access to your photos',
+      message: 'To choose a photo, allow Glomera to see your photos in your phone’s settings.',
+    },
+  },
+  leftOut_one: '{{count}} file was not added',
+  leftOut_other: '{{count}} files were not added',
+  noRoom_one: 'There was room for only {{count}} file.',
+  noRoom_other: 'There was room for only {{count}} files.',
+  state: {
+    queued: 'Queued',
+    uploading: 'Uploading',
+    done: 'Done',
+    failed: 'Failed',
+    awaited: 'Still uploading',
+    loading: 'Loading',
+    unknown: 'Not loaded. Tap to try again',
+  },
+  brokeOff: 'The upload kept breaking off. The file is safe on this phone.',
+  viewer: 'Viewer',
+  position: '{{number}} of {{total}}',
+  previous: 'Previous file',
+  next: 'Next file',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  openPdf: 'Open the PDF',
+};

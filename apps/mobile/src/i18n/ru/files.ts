@@ -1,3 +1,51 @@
 import type { Russian } from '../russian';
 
-export const files: Russian<'files'> = {};
+export const files: Russian<'files'> = {
+  title: 'Файлы',
+  add: 'Добавить фото или PDF',
+  count: 'Файлов: {{number}} из {{most}}, каждый до 15 МБ',
+  full: 'В записи может быть до {{most}} файлов. Чтобы добавить новый, уберите один.',
+  photo: 'Фото {{number}}',
+  file: 'Файл {{number}}',
+  remove: 'Убрать файл {{number}}',
+  source: {
+    camera: { title: 'Сделать фото', detail: 'Положите лист ровно, при хорошем свете' },
+    gallery: { title: 'Выбрать из галереи', detail: 'Данные о месте съёмки удаляются' },
+    pdf: { title: 'Выбрать PDF', detail: 'До 15 МБ' },
+  },
+  denied: {
+    camera: {
+      title: 'Нет доступа к камере',
+      message: 'Чтобы сделать фото, разрешите Гломере доступ к камере в настройках телефона.',
+    },
+    gallery: {
+      title: 'Нет доступа к фото',
+      message: 'Чтобы выбрать снимок, разрешите Гломере доступ к фото в настройках телефона.',
+    },
+  },
+  leftOut_one: '{{count}} файл не добавлен',
+  leftOut_few: '{{count}} файла не добавлены',
+  leftOut_many: '{{count}} файлов не добавлено',
+  leftOut_other: '{{count}} файла не добавлено',
+  noRoom_one: 'Места хватило только на {{count}} файл.',
+  noRoom_few: 'Места хватило только на {{count}} файла.',
+  noRoom_many: 'Места хватило только на {{count}} файлов.',
+  noRoom_other: 'Места хватило только на {{count}} файла.',
+  state: {
+    queued: 'В очереди',
+    uploading: 'Загружается',
+    done: 'Загружен',
+    failed: 'Ошибка',
+    awaited: 'Ещё загружается',
+    loading: 'Загрузка',
+    unknown: 'Не открылся. Нажмите ещё раз',
+  },
+  brokeOff: 'Загрузка всё время обрывалась. Файл сохранён на телефоне.',
+  viewer: 'Просмотр',
+  position: '{{number}} из {{total}}',
+  previous: 'Предыдущий файл',
+  next: 'Следующий файл',
+  zoomIn: 'Увеличить',
+  zoomOut: 'Уменьшить',
+  openPdf: 'Открыть PDF',
+};

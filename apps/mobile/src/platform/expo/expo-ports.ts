@@ -5,6 +5,7 @@ import type { Ports } from '../ports';
 import { expoCryptography } from './cryptography';
 import { openExpoDatabase } from './database';
 import { expoDevice } from './device';
+import { expoFiles } from './files';
 import { expoSecureStore } from './secure-store';
 
 export function createExpoPorts(serverUrl: string): Ports {
@@ -12,6 +13,7 @@ export function createExpoPorts(serverUrl: string): Ports {
     clock: systemClock,
     server: serverAt(serverUrl),
     device: expoDevice,
+    files: expoFiles,
     cryptography: expoCryptography,
     secureStore: expoSecureStore,
     plainStore: AsyncStorage,

@@ -1,0 +1,93 @@
+import {
+  attachmentRoutes,
+  MINUTE_MS,
+  routeUrl,
+  type Attachment,
+  type Route,
+  type RouteInput,
+} from '@glomera/shared';
+import type { FilesPort } from '../platform/files-port';
+import type { Server } from '../platform/ports';
+import type { ApiClient } from './api-client';
+import { readEnvelope, UnreachableError, unwrap } from './http-client';
+
+// A large file on a weak signal takes long, so only a transfer that stands still is given up.
+const LONGEST_STALL_MS = MINUTE_MS;
+
+function unwrapText<T>(text: string): T {
+  const envelope = readEnvelope<T>(text);
+  if (!envelope) throw new UnreachableError();
+  return unwrap(envelope);
+}
+
+/** Runs a transfer that calls `moved` whenever it makes progress. */
+async function untilStalled<T>(
+  transfer: (signal: AbortSignal, moved: () => void) => Promise<T>,
+): Promise<T> {
+  const stall = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const moved = (): void => {
+    clearTimeout(timer);
+    timer = setTimeout(() => stall.abort(), LONGEST_STALL_MS);
+  };
+  moved();
+  try {
+    return await transfer(stall.signal, moved);
+  } catch {
+    throw new UnreachableError();
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** The requests whose body or reply is a file rather than JSON. */
+export class FileClient {
+  constructor(
+    private readonly api: ApiClient,
+    private readonly server: Server,
+    private readonly put: FilesPort['upload'],
+  ) {}
+
+  upload(
+    { uploadUrl, mime }: { uploadUrl: string; mime: string },
+    bytes: Uint8Array,
+    onProgress: (share: number) => void,
+  ): Promise<Attachment> {
+    return this.api.authorized((token) =>
+      untilStalled((signal, moved) =>
+        this.put({
+          url: this.server.url + uploadUrl,
+          headers: { authorization: `Bearer ${token}`, 'content-type': mime },
+          bytes,
+          signal,
+          onProgress(share) {
+            moved();
+            onProgress(share);
+          },
+        }),
+      ).then(unwrapText<Attachment>),
+    );
+  }
+
+  /** A successful reply whose body has yet to be read. */
+  open<R extends Route>(route: R, input: RouteInput<R>): Promise<Response> {
+    return this.api.authorized(async (token) => {
+      const response = await untilStalled((signal) =>
+        this.server.fetch(this.server.url + routeUrl(route, input), {
+          method: route.method,
+          headers: { authorization: `Bearer ${token}` },
+          signal,
+        }),
+      );
+      return response.ok ? response : unwrapText<never>(await response.text());
+    });
+  }
+
+  async download({ id, sizeBytes }: Pick<Attachment, 'id' | 'sizeBytes'>): Promise<Uint8Array> {
+    const response = await this.open(attachmentRoutes.download, { params: { attachmentId: id } });
+    const body = await response.arrayBuffer().catch(() => null);
+    // Anything else is a cut connection or a hotel's login page.
+    if (body?.byteLength !== sizeBytes) throw new UnreachableError();
+    return new Uint8Array(body);
+  }
+}

@@ -1,0 +1,28 @@
+/** A phone's files in memory. A test puts what the next pick finds into `nextPick`. */
+export function nodeFiles(server) {
+  const sealed = new Map<string, Uint8Array>();
+  const handedOver: { name: string; bytes: Uint8Array }[] = [];
+  const files = {
+    sealed,
+    handedOver,
+    nextPick: [],
+    picker: { pick: async () => files.nextPick, recover: async () => [] },
+    shelf: {
+      write: async (id: string, bytes: Uint8Array) => void sealed.set(id, bytes),
+      read: async (id: string) => sealed.get(id)!,
+      remove: async (id: string) => void sealed.delete(id),
+      list: async () => [...sealed.keys()],
+    },
+    outlet: {
+      openPdf: async (name: string, bytes: Uint8Array) => void handedOver.push({ name, bytes }),
+      async share(download: Response, { name }) {
+        handedOver.push({ name, bytes: new Uint8Array(await download.arrayBuffer()) });
+      },
+      removeCopies() {},
+    },
+    async upload({ url, headers, bytes, signal }) {
+      return (await server.fetch(url, { method: 'PUT', headers, body: bytes, signal })).text();
+    },
+  };
+  return files;
+}
