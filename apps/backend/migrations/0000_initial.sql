@@ -61,6 +61,20 @@ CREATE TABLE "users" (
 	"deleted_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "attachments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"lab_id" uuid,
+	"thread_id" uuid,
+	"object_key" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"name" text,
+	"upload_state" text DEFAULT 'queued' NOT NULL,
+	"was_listed" boolean DEFAULT false NOT NULL,
+	"announced_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"thread_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -137,6 +151,8 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_patient_id_users_id_fk
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_doctor_id_users_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "challenges" ADD CONSTRAINT "challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_thread_id_doctor_links_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."doctor_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence" ADD CONSTRAINT "presence_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -150,6 +166,8 @@ ALTER TABLE "records" ADD CONSTRAINT "records_patient_id_users_id_fk" FOREIGN KE
 CREATE INDEX "audit_entries_patient" ON "audit_entries" USING btree ("patient_id","read_at");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE deleted_at is null;--> statement-breakpoint
+CREATE INDEX "attachments_owner" ON "attachments" USING btree ("owner_id","lab_id");--> statement-breakpoint
+CREATE INDEX "attachments_thread" ON "attachments" USING btree ("thread_id");--> statement-breakpoint
 CREATE INDEX "messages_position" ON "messages" USING btree ("thread_id","position");--> statement-breakpoint
 CREATE INDEX "messages_change" ON "messages" USING btree ("thread_id","change_id");--> statement-breakpoint
 CREATE INDEX "messages_sender" ON "messages" USING btree ("sender_id");--> statement-breakpoint

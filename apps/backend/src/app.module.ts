@@ -1,15 +1,17 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from './modules/accounts.module';
+import { AttachmentsModule } from './modules/attachments.module';
 import { ChatModule } from './modules/chat.module';
 import { LinksModule } from './modules/links.module';
 import { RecordsModule } from './modules/records.module';
 
 @Module({
   imports: [
-    // These three are global: every feature builds on them.
+    // The first four are global: every feature builds on them.
     AccountsModule,
     LinksModule,
     RecordsModule,
+    AttachmentsModule,
     ChatModule,
   ],
 })

@@ -1,5 +1,6 @@
 export { ApiClient } from '@glomera/dev/server/api-client';
 export { refusal } from './refusal';
+export * from './sample-files';
 export * from './sample-records';
 export { START, TestApi, useApi } from './test-api';
 export { TestSocket } from './test-socket';
