@@ -25,13 +25,14 @@ export async function startDevBackend({
     maxAge: 7200,
   });
   const fastify = server.app.getHttpAdapter().getInstance();
-  fastify.get<{ Querystring: { to?: string } }>('/dev/mail', async ({ query }) =>
-    mail.to(query.to),
-  );
-  fastify.post<{ Body: { now: unknown } }>('/dev/clock', async ({ body }) => {
-    offset = body.now === null ? 0 : Date.parse(instantSchema.parse(body.now)) - Date.now();
-    await server.sweep();
-    return { now: toInstant(clock.now()) };
+  void fastify.register(async (dev) => {
+    dev.setReplySerializer((payload) => JSON.stringify(payload));
+    dev.get<{ Querystring: { to?: string } }>('/dev/mail', async ({ query }) => mail.to(query.to));
+    dev.post<{ Body: { now: unknown } }>('/dev/clock', async ({ body }) => {
+      offset = body.now === null ? 0 : Date.parse(instantSchema.parse(body.now)) - Date.now();
+      await server.sweep();
+      return { now: toInstant(clock.now()) };
+    });
   });
 
   return {

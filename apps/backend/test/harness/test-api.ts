@@ -5,15 +5,8 @@ import { ApiClient } from '@glomera/dev/server/api-client';
 import { createScratchDatabase } from '@glomera/dev/server/database';
 import { localSettings } from '@glomera/dev/server/local-settings';
 import { startMailCatcher, type MailCatcher } from '@glomera/dev/server/mail-catcher';
-import {
-  authRoutes,
-  inviteRoutes,
-  linkRoutes,
-  toInstant,
-  type Instant,
-  type Role,
-  type RouteInput,
-} from '@glomera/shared';
+import { signUp, type Newcomer } from '@glomera/dev/server/sign-up';
+import { inviteRoutes, linkRoutes, toInstant, type Instant, type Role } from '@glomera/shared';
 import type { Abstract, Type } from '@nestjs/common';
 import pg from 'pg';
 import { afterAll, beforeAll, vi } from 'vitest';
@@ -25,8 +18,6 @@ import { PASSWORD, TestUser } from './test-user';
 export const START = '2027-03-01T09:00:00.000Z';
 
 const BACKGROUND_STATEMENT = /graphile_worker|"(select|notify|active_peers)"/;
-
-type SignUpFields = Partial<RouteInput<typeof authRoutes.signUp>['body']>;
 
 /** Stands still until it is moved. */
 class TestClock {
@@ -84,21 +75,17 @@ export class TestApi {
     return { server, url: await server.listen() };
   }
 
-  async signUp(role: Role, fields: SignUpFields = {}) {
+  async signUp(role: Role, fields: Partial<Newcomer> = {}) {
     const number = ++this.signUps;
-    const body = {
-      email: `${role}${number}@example.test`,
+    const email = `${role}${number}@example.test`;
+    const newcomer = {
+      role,
+      email,
       password: PASSWORD,
       displayName: `${role} ${number}`,
-      locale: 'en' as const,
-      timeZone: 'UTC',
-      acceptedDisclaimer: true,
-      role,
       ...fields,
     };
-    const { challengeId } = await this.nobody.call(authRoutes.signUp, { body });
-    const verification = { challengeId, code: this.codeFor(body.email), deviceName: 'Phone' };
-    const signedIn = await this.nobody.call(authRoutes.verifyCode, { body: verification });
+    const signedIn = await signUp(this.nobody, newcomer, (to) => this.codeFor(to));
     return new TestUser(this.url, this.clock, signedIn);
   }
 
