@@ -55,9 +55,9 @@ it('deletes a file that its lab drops, and the rest with the lab', async () => {
 it('lets a lab and its file arrive two months apart, in either order', async () => {
   const early = await uploadFile(patient, { labId: randomUUID() });
   const awaited = await announceFile(patient, { labId: randomUUID() });
-  await writeLab(awaited.labId, [awaited]);
+  await writeLab(awaited.labId!, [awaited]);
   await pass(60);
-  await writeLab(early.labId, [early]);
+  await writeLab(early.labId!, [early]);
   await uploadFile(patient, awaited);
   await pass(400);
   expect(onDisk(early, awaited)).toEqual([true, true]);

@@ -21,6 +21,8 @@ import {
   type TestUser,
 } from './harness';
 
+const STREAMED_PUT = { method: 'PUT', duplex: 'half' } as const;
+
 const api = useApi();
 const labId = randomUUID();
 let patient: TestUser, doctor: TestUser, linkId: string;
@@ -34,7 +36,7 @@ const outcome = async (reply: Response) => [
   ((await reply.json()) as { error?: Failure }).error?.code,
 ];
 const put = async (file: { uploadUrl: string }, body: RequestInit['body'], user = patient) =>
-  outcome(await user.fetch(file.uploadUrl, { method: 'PUT', body, duplex: 'half' }));
+  outcome(await user.fetch(file.uploadUrl, { ...STREAMED_PUT, body }));
 const download = (user: ApiClient, file: Attachment) =>
   user.send(attachmentRoutes.download, of(file));
 const bytesOf = async (user: ApiClient, file: Attachment) =>
