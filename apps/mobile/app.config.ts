@@ -53,6 +53,8 @@ const config: ExpoConfig = {
     },
     // Without these, Android 12 and later may delay a reminder.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
+    // expo-screen-capture wants this to detect screenshots, which the app does not do.
+    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES'],
   },
   plugins: [
     'expo-router',

@@ -1,11 +1,13 @@
 import type { Ports } from '@glomera/mobile/src/platform/ports';
 import { browserFiles } from './files';
+import { browserScreenLock } from './screen-lock';
 import { browserSecureStore } from './secure-store';
 
 /** Takes the place of what only a phone has. */
 export function browserStandIns(real: Ports): Partial<Ports> {
   return {
     files: browserFiles,
+    screenLock: browserScreenLock(real.screenLock),
     secureStore: browserSecureStore(real.plainStore),
   };
 }

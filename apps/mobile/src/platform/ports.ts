@@ -1,5 +1,6 @@
 import type { Clock, Locale } from '@glomera/shared';
 import type { FilesPort } from './files-port';
+import type { ScreenLock } from './screen-lock-port';
 
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
@@ -73,4 +74,5 @@ export interface CorePorts {
 /** Everything that touches the device or the network. An entry point hands it to the app. */
 export interface Ports extends CorePorts {
   files: FilesPort;
+  screenLock: ScreenLock;
 }

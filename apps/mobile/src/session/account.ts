@@ -1,5 +1,6 @@
 import { startChat } from '../features/chat/start-chat';
 import { startFiles, wipeFiles } from '../features/files/start-files';
+import { startAppLock, type AppLock } from '../features/privacy/lock/app-lock';
 import type { Ports } from '../platform/ports';
 import type { Chat } from '../storage/chat/chat';
 import type { FileService } from '../storage/files/file-service';
@@ -11,6 +12,7 @@ import { stayCurrent } from './stay-current';
 export interface Account extends CoreAccount {
   chat: Chat;
   files: FileService;
+  lock: AppLock;
 }
 
 export function createAccountKeeper(ports: Ports): AccountKeeper<Account> {
@@ -21,6 +23,7 @@ export function createAccountKeeper(ports: Ports): AccountKeeper<Account> {
         ...core,
         chat: startChat(core, ports),
         files: startFiles(core, ports),
+        lock: await startAppLock(core, ports),
       };
       stayCurrent(core, ports.device, source.http);
       return account;

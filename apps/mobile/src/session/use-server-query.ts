@@ -12,7 +12,7 @@ import { useAccount } from './app-context';
 export function useServerQuery<R extends Route>(
   route: R,
   input: RouteInput<R>,
-  options: { enabled?: boolean } = {},
+  options: { enabled?: boolean; staleTime?: number } = {},
 ): UseQueryResult<RouteReply<R>> {
   const { api } = useAccount();
   return useQuery({

@@ -12,6 +12,7 @@ import { useSubmit } from '../../ui/form/use-submit';
 import { useZodForm } from '../../ui/form/use-zod-form';
 import { Screen } from '../../ui/screen/screen';
 import { Text } from '../../ui/text';
+import { PrivacyLink } from '../privacy/privacy-link';
 import { CodeStep, sendCode, type SentCode } from './code-step';
 import { EMAIL_INPUT } from './email-input';
 import { useAttempt } from './use-attempt';
@@ -83,6 +84,7 @@ export function SignUpScreen(): ReactNode {
         <Text variant="detail" color="ink">
           {t('account.disclaimer.text')}
         </Text>
+        <PrivacyLink className="-my-3 self-start" />
         <CheckboxField
           control={control}
           name="acceptedDisclaimer"

@@ -14,6 +14,7 @@ import { Row, RowGroup } from '../../ui/row';
 import { HeaderGround } from '../../ui/screen/header';
 import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
+import { PrivacyLink } from '../privacy/privacy-link';
 
 const GROW = { flexGrow: 1 };
 
@@ -58,6 +59,7 @@ export function WelcomeScreen(): ReactNode {
               />
             ))}
           </RowGroup>
+          <PrivacyLink className="-my-2" />
         </View>
       </ScrollView>
       <View className="gap-2.5 px-4 pb-4 pt-2.5">

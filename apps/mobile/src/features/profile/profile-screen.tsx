@@ -14,6 +14,7 @@ import { Text } from '../../ui/text';
 import { useLargeText } from '../../ui/use-cramped';
 import { useSignOut } from '../account/use-sign-out';
 import { MyDoctorRow } from '../links/my-doctor-row';
+import { DeleteAccountButton, MyRecordSection, SecuritySection } from '../privacy/privacy-rows';
 import { HealthRows, PersonalRows, SettingRows } from './profile-rows';
 
 export function ProfileScreen(): ReactNode {
@@ -36,11 +37,13 @@ export function ProfileScreen(): ReactNode {
           </RowGroup>
         </Section>
       )}
+      {isPatient && <MyRecordSection />}
       <Section title={t('profile.sections.settings')}>
         <RowGroup>
           <SettingRows />
         </RowGroup>
       </Section>
+      <SecuritySection />
       <Button
         variant="secondary"
         icon={LogOut}
@@ -48,6 +51,7 @@ export function ProfileScreen(): ReactNode {
         onPress={signOut}
         className="mt-2"
       />
+      <DeleteAccountButton />
     </Screen>
   );
 }

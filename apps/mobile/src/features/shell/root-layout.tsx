@@ -7,6 +7,9 @@ import { usePorts, usePreferences, useSession } from '../../session/app-context'
 import { LocaleProvider } from '../../i18n/locale';
 import { ClockProvider } from '../../ui/clock';
 import { KitProvider } from '../../ui/kit-provider';
+import { LayersWait } from '../../ui/overlay/layer';
+import { LockGate } from '../privacy/lock/lock-gate';
+import { useLockState } from '../privacy/lock/use-lock-state';
 import { SCREEN_OPTIONS } from './stack-layout';
 import { StorageFailureScreen } from './storage-failure-screen';
 
@@ -22,6 +25,7 @@ export function RootLayout(): ReactNode {
   const hasTokens = useStore(state, ({ tokens }) => tokens !== null);
   const user = useStore(account?.profile.user ?? NOBODY);
   const [preferences, setPreferences] = usePreferences();
+  const isLocked = useLockState('isLocked');
   const locale = user?.locale ?? preferences.locale;
 
   useEffect(hideSplash, []);
@@ -31,25 +35,29 @@ export function RootLayout(): ReactNode {
   return (
     <LocaleProvider locale={locale}>
       <ClockProvider clock={clock} timeZone={user?.timeZone ?? device.timeZone()}>
-        <KitProvider theme={preferences.theme}>
-          {isUnreadable ? (
-            <StorageFailureScreen />
-          ) : (
-            <Stack screenOptions={SCREEN_OPTIONS}>
-              <Stack.Screen name="index" />
-              <Stack.Protected guard={!account}>
-                <Stack.Screen name="(auth)" />
-              </Stack.Protected>
-              <Stack.Protected guard={!!account && !hasTokens}>
-                <Stack.Screen name="sign-in-again" />
-              </Stack.Protected>
-              <Stack.Protected guard={!!account && hasTokens}>
-                <Stack.Screen name="(tabs)" />
-              </Stack.Protected>
-            </Stack>
-          )}
-          {use(OverlaySlot)}
-        </KitProvider>
+        <LayersWait value={isLocked}>
+          <KitProvider theme={preferences.theme}>
+            {isUnreadable ? (
+              <StorageFailureScreen />
+            ) : (
+              <LockGate>
+                <Stack screenOptions={SCREEN_OPTIONS}>
+                  <Stack.Screen name="index" />
+                  <Stack.Protected guard={!account}>
+                    <Stack.Screen name="(auth)" />
+                  </Stack.Protected>
+                  <Stack.Protected guard={!!account && !hasTokens}>
+                    <Stack.Screen name="sign-in-again" />
+                  </Stack.Protected>
+                  <Stack.Protected guard={!!account && hasTokens}>
+                    <Stack.Screen name="(tabs)" />
+                  </Stack.Protected>
+                </Stack>
+              </LockGate>
+            )}
+            {use(OverlaySlot)}
+          </KitProvider>
+        </LayersWait>
       </ClockProvider>
     </LocaleProvider>
   );

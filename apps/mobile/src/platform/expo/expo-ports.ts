@@ -6,6 +6,7 @@ import { expoCryptography } from './cryptography';
 import { openExpoDatabase } from './database';
 import { expoDevice } from './device';
 import { expoFiles } from './files';
+import { expoScreenLock } from './screen-lock';
 import { expoSecureStore } from './secure-store';
 
 export function createExpoPorts(serverUrl: string): Ports {
@@ -15,6 +16,7 @@ export function createExpoPorts(serverUrl: string): Ports {
     device: expoDevice,
     files: expoFiles,
     cryptography: expoCryptography,
+    screenLock: expoScreenLock,
     secureStore: expoSecureStore,
     plainStore: AsyncStorage,
     openDatabase: openExpoDatabase,

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -14,6 +14,9 @@ export interface LayerProps {
   children: ReactNode;
 }
 
+/** While true, a new layer waits to open, since it would cover the one that must stay on top. */
+export const LayersWait = createContext(false);
+
 /**
  * Covers the whole window for as long as it is mounted.
  *
@@ -24,6 +27,11 @@ export function Layer({ label, onClose, children }: LayerProps): ReactNode {
   useEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
+
+  const mustWait = use(LayersWait);
+  const [hasOpened, setOpened] = useState(!mustWait);
+  if (!hasOpened && !mustWait) setOpened(true);
+  if (!hasOpened) return null;
 
   const content = (
     <GestureHandlerRootView>

@@ -1,0 +1,1 @@
+export { LockSettingsScreen as default } from '../../../src/features/privacy/lock/lock-settings-screen';

@@ -1,0 +1,1 @@
+export { RecordViewsScreen as default } from '../../../src/features/privacy/record-views-screen';

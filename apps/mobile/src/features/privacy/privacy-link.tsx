@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/button';
+
+/** For screens before sign-in. */
+export function PrivacyLink({ className }: { className?: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant="text"
+      label={t('privacy.page.link')}
+      className={className}
+      onPress={() => router.push('/privacy')}
+    />
+  );
+}
