@@ -1,101 +1,32 @@
 import {
-  addDays,
+  createPlainFormat,
+  dayOf,
   daysBetween,
-  localDay,
-  localTime,
-  typedAmount,
   type Day,
   type Instant,
   type Locale,
+  type PlainFormat,
+  type When,
 } from '@glomera/shared';
 import { translator } from './translator';
 
-/** A calendar day, or an instant (also in epoch milliseconds) to be read in the format's zone. */
-type When = Day | Instant | number;
-
-export interface Format {
-  /** `7.4`, with at most `decimals` places and no thousands mark to mistake for a comma. */
-  number(value: number, decimals?: number): string;
-  /** `1.010`, with exactly `decimals` places. */
-  fixed(value: number, decimals: number): string;
-  /** A number as a field's text, which reads back as the same number. */
-  typed(value: number | null | undefined): string;
-  /** `98%`, from 98. */
-  percent(value: number): string;
-  /** `7 Jan 2027` */
-  day(when: When): string;
-  /** `7 January 2027` */
-  dayLong(when: When): string;
-  /** `7 Jan`, with the year if it is not that of `today`. */
-  dayShort(when: When, today?: Day): string;
+export interface Format extends PlainFormat {
   /** `Today`, `Yesterday`, `Tomorrow`, or else as `dayShort`. */
   dayRelative(when: When, today: Day): string;
-  /** `Thursday, 7 January` */
-  dayWithWeekday(when: When): string;
-  /** `January` or `Jan` */
-  month(when: When, width?: 'long' | 'short'): string;
-  /** `Mon` or `Monday`, from the ISO weekday 1. */
-  weekday(weekday: number, width?: 'long' | 'short'): string;
-  /** `08:05` */
-  time(at: Instant | number): string;
   /** `Today, 08:05` */
   instant(at: Instant | number, today: Day): string;
 }
 
-const TAGS = { en: 'en-GB', ru: 'ru-RU' };
-const A_SUNDAY = '2024-01-07';
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
-
-const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
-
-/** Making an Intl formatter is slow on Hermes, so each set of options gets one for good. */
-function byOptions<Options, Made>(make: (options: Options) => Made): (options: Options) => Made {
-  const made: Record<string, Made> = {};
-  return (options) => (made[JSON.stringify(options)] ??= make(options));
-}
 
 export function createFormat(locale: Locale, zone: string): Format {
   const t = translator(locale);
-  const numbers = byOptions(
-    (options: Intl.NumberFormatOptions) =>
-      new Intl.NumberFormat(TAGS[locale], { ...options, useGrouping: false }),
-  );
-  const dates = byOptions(
-    (options: Intl.DateTimeFormatOptions) =>
-      new Intl.DateTimeFormat(TAGS[locale], { ...options, timeZone: 'UTC' }),
-  );
-
-  const dayOf = (when: When): Day =>
-    typeof when === 'string' && !when.includes('T') ? when : localDay(when, zone);
-  const yearOf = (when: When): string => dayOf(when).slice(0, 4);
-  const spell = (when: When, options: Intl.DateTimeFormatOptions): string =>
-    dates(options).format(Date.parse(dayOf(when)));
-
   const format: Format = {
-    number: (value, decimals = 4) => numbers({ maximumFractionDigits: decimals }).format(value),
-    fixed: (value, decimals) =>
-      numbers({ minimumFractionDigits: decimals, maximumFractionDigits: decimals }).format(value),
-    typed: (value) => {
-      if (value === null || value === undefined) return '';
-      const text = format.number(value, 10);
-      return typedAmount.safeParse(text).data === value ? text : String(value);
-    },
-    percent: (value) => `${format.number(value, 0)}%`,
-    day: (when) => `${format.dayShort(when)} ${yearOf(when)}`,
-    dayLong: (when) => `${spell(when, { day: 'numeric', month: 'long' })} ${yearOf(when)}`,
-    dayShort: (when, today) =>
-      today && yearOf(today) !== yearOf(when)
-        ? format.day(when)
-        : spell(when, { day: 'numeric', month: 'short' }),
+    ...createPlainFormat(locale, zone),
     dayRelative: (when, today) => {
-      const near = NEAR_DAYS[daysBetween(today, dayOf(when)) + 1];
+      const near = NEAR_DAYS[daysBetween(today, dayOf(when, zone)) + 1];
       return near ? t(`common.${near}`) : format.dayShort(when, today);
     },
-    dayWithWeekday: (when) =>
-      `${capitalised(spell(when, { weekday: 'long' }))}, ${spell(when, { day: 'numeric', month: 'long' })}`,
-    month: (when, width = 'long') => capitalised(spell(when, { month: width })),
-    weekday: (weekday, width = 'short') => spell(addDays(A_SUNDAY, weekday), { weekday: width }),
-    time: (at) => localTime(at, zone),
     instant: (at, today) => `${format.dayRelative(at, today)}, ${format.time(at)}`,
   };
   return format;

@@ -1,3 +1,4 @@
+import { BRAND_MARK } from '@glomera/shared';
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from './theme/theme';
@@ -10,17 +11,14 @@ export function BrandMark(props: { size?: number; color?: ColorName }): ReactNod
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
       <Path
-        d="M77 21A39.5 39.5 0 1 0 89.4 53H75"
+        d={BRAND_MARK.capsule}
         fill="none"
         stroke={paint}
         strokeWidth={9}
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-      <Path
-        d="M48 27C56 37 63.5 45 63.5 54.5A15.5 15.5 0 0 1 32.5 54.5C32.5 45 40 37 48 27Z"
-        fill={paint}
-      />
+      <Path d={BRAND_MARK.drop} fill={paint} />
     </Svg>
   );
 }

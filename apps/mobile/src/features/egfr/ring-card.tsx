@@ -1,4 +1,4 @@
-import type { GfrEstimate } from '@glomera/shared';
+import { FULL_EGFR, STAGE_TONES, type GfrEstimate } from '@glomera/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,9 +6,6 @@ import { Card } from '../../ui/card';
 import { Ring } from '../../ui/chart/ring';
 import { cx } from '../../ui/cx';
 import { useCramped, useLargeText } from '../../ui/use-cramped';
-import { STAGE_TONES } from './stage-badge';
-
-export const FULL_EGFR = 120;
 
 interface Props {
   result: Pick<GfrEstimate, 'egfr' | 'stage'> | undefined;

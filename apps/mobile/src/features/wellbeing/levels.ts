@@ -1,4 +1,4 @@
-import type { WellbeingLevel } from '@glomera/shared';
+import { WELLBEING_TONES, type WellbeingLevel } from '@glomera/shared';
 import FaceGrinning from 'lucide-react-native/icons/face-grinning';
 import FaceNeutral from 'lucide-react-native/icons/face-neutral';
 import FaceFrowning from 'lucide-react-native/icons/face-slightly-frowning';
@@ -8,9 +8,9 @@ import type { Glyph } from '../../ui/icon';
 import type { Tone } from '../../ui/theme/tones';
 
 export const LEVELS: Record<WellbeingLevel, { icon: Glyph; tone: Tone }> = {
-  excellent: { icon: FaceGrinning, tone: 'steady' },
-  good: { icon: FaceSmiling, tone: 'steady' },
-  normal: { icon: FaceNeutral, tone: 'neutral' },
-  bad: { icon: FaceFrowning, tone: 'watch' },
-  critical: { icon: Siren, tone: 'urgent' },
+  excellent: { icon: FaceGrinning, tone: WELLBEING_TONES.excellent },
+  good: { icon: FaceSmiling, tone: WELLBEING_TONES.good },
+  normal: { icon: FaceNeutral, tone: WELLBEING_TONES.normal },
+  bad: { icon: FaceFrowning, tone: WELLBEING_TONES.bad },
+  critical: { icon: Siren, tone: WELLBEING_TONES.critical },
 };

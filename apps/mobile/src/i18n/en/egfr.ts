@@ -1,3 +1,5 @@
+import { CLINICAL_WORDS } from '@glomera/shared';
+
 export const egfr = {
   name: 'eGFR',
   unit: 'mL/min/1.73 m²',
@@ -7,15 +9,8 @@ export const egfr = {
   noReading: 'No eGFR yet',
   was: 'was {{egfr}} on {{day}}',
   units: { mgdl: 'mg/dL', umol: 'µmol/L' },
-  sexes: { female: 'Female', male: 'Male' },
-  stages: {
-    G1: 'Normal or high',
-    G2: 'Mildly decreased',
-    G3a: 'Mildly to moderately decreased',
-    G3b: 'Moderately to severely decreased',
-    G4: 'Severely decreased',
-    G5: 'In the range of kidney failure',
-  },
+  sexes: CLINICAL_WORDS.en.sexes,
+  stages: CLINICAL_WORDS.en.stages,
   calculator: {
     title: 'eGFR calculator',
     editTitle: 'Edit result',

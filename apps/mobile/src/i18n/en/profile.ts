@@ -1,3 +1,5 @@
+import { CLINICAL_WORDS } from '@glomera/shared';
+
 export const profile = {
   sections: { personal: 'About you', care: 'Your care', settings: 'Settings' },
   displayName: {
@@ -29,12 +31,7 @@ export const profile = {
   organ: 'Transplant',
   organs: {
     none: 'None',
-    kidney: 'Kidney',
-    kidney_pancreas: 'Kidney and pancreas',
-    liver: 'Liver',
-    heart: 'Heart',
-    lung: 'Lung',
-    other: 'Another organ',
+    ...CLINICAL_WORDS.en.organs,
   },
   unit: 'Creatinine unit',
   unitHint: 'Choose the one that your lab prints.',

@@ -1,13 +1,9 @@
+import { CLINICAL_WORDS } from '@glomera/shared';
+
 export const wellbeing = {
   title: 'Well-being',
   question: 'How do you feel today?',
-  level: {
-    excellent: 'Excellent',
-    good: 'Good',
-    normal: 'Normal',
-    bad: 'Bad',
-    critical: 'Critical',
-  },
+  level: CLINICAL_WORDS.en.wellbeing,
   critical: {
     advice: 'Contact your doctor or emergency services',
     noDoctor: 'You have no linked doctor, so no doctor has been told. Please call for help.',

@@ -1,3 +1,4 @@
+import { CLINICAL_WORDS } from '@glomera/shared';
 import type { Russian } from '../russian';
 
 export const egfr: Russian<'egfr'> = {
@@ -9,15 +10,8 @@ export const egfr: Russian<'egfr'> = {
   noReading: 'СКФ ещё не рассчитана',
   was: 'было {{egfr}} ({{day}})',
   units: { mgdl: 'мг/дл', umol: 'мкмоль/л' },
-  sexes: { female: 'Женский', male: 'Мужской' },
-  stages: {
-    G1: 'Нормальная или высокая',
-    G2: 'Незначительно снижена',
-    G3a: 'Умеренно снижена',
-    G3b: 'Существенно снижена',
-    G4: 'Резко снижена',
-    G5: 'Критически снижена',
-  },
+  sexes: CLINICAL_WORDS.ru.sexes,
+  stages: CLINICAL_WORDS.ru.stages,
   calculator: {
     title: 'Расчёт СКФ',
     editTitle: 'Изменить результат',

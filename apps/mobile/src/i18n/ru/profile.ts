@@ -1,3 +1,4 @@
+import { CLINICAL_WORDS } from '@glomera/shared';
 import type { Russian } from '../russian';
 
 export const profile: Russian<'profile'> = {
@@ -31,12 +32,7 @@ export const profile: Russian<'profile'> = {
   organ: 'Пересадка',
   organs: {
     none: 'Не было',
-    kidney: 'Почка',
-    kidney_pancreas: 'Почка и поджелудочная железа',
-    liver: 'Печень',
-    heart: 'Сердце',
-    lung: 'Лёгкое',
-    other: 'Другой орган',
+    ...CLINICAL_WORDS.ru.organs,
   },
   unit: 'Единицы креатинина',
   unitHint: 'Выберите те, что указаны в бланке анализа.',

@@ -1,15 +1,10 @@
+import { CLINICAL_WORDS } from '@glomera/shared';
 import type { Russian } from '../russian';
 
 export const wellbeing: Russian<'wellbeing'> = {
   title: 'Самочувствие',
   question: 'Как вы себя чувствуете?',
-  level: {
-    excellent: 'Отлично',
-    good: 'Хорошо',
-    normal: 'Нормально',
-    bad: 'Плохо',
-    critical: 'Критично',
-  },
+  level: CLINICAL_WORDS.ru.wellbeing,
   critical: {
     advice: 'Свяжитесь с врачом или вызовите скорую помощь',
     noDoctor:

@@ -1,30 +1,31 @@
-import { toInstant } from '@glomera/shared';
+import {
+  bandBox,
+  CHARACTER_WIDTH,
+  clamp,
+  timeTickLabel,
+  type ChartLayout,
+  type ChartMarker,
+} from '@glomera/shared';
 import { Fragment, type ReactNode } from 'react';
 import { Line, Rect, Text, type TextProps } from 'react-native-svg';
 import { useFormat } from '../../i18n/use-format';
 import { useColors } from '../theme/theme';
 import { fonts } from '../theme/tokens';
 import { tones } from '../theme/tones';
-import { CHARACTER_WIDTH, type ChartLayout, type ChartMarker } from './layout';
 
 interface Props {
   layout: ChartLayout;
 }
 
-const clamp = (value: number, low: number, high: number): number =>
-  Math.min(Math.max(value, low), high);
-
 function Label(props: TextProps): ReactNode {
   return <Text fontFamily={fonts.regular} fontSize={13} fill={useColors().muted} {...props} />;
 }
 
-export function Bands({ layout: { bands, plot, x, y } }: Props): ReactNode {
+export function Bands({ layout }: Props): ReactNode {
   const colors = useColors();
-  return bands.map(({ label, tone, strong, min, max, from, until }, index) => {
-    const left = from ? clamp(x(from), plot.left, plot.right) : plot.left;
-    const right = until ? clamp(x(until), left, plot.right) : plot.right;
-    const top = max === undefined ? plot.top : y(max);
-    const bottom = min === undefined ? plot.bottom : y(min);
+  return layout.bands.map((band, index) => {
+    const { label, tone, strong, from } = band;
+    const { left, right, top, bottom } = bandBox(layout, band);
     return (
       <Fragment key={index}>
         <Rect
@@ -50,12 +51,6 @@ export function Axes({ layout, ruled }: Props & { ruled: boolean }): ReactNode {
   const format = useFormat();
   const colors = useColors();
 
-  function timeLabel(at: number): string {
-    const day = toInstant(at).slice(0, 10);
-    if (timeTicks.unit === 'day') return format.dayShort(day);
-    return timeTicks.unit === 'year' ? day.slice(0, 4) : format.month(day, 'short');
-  }
-
   return (
     <>
       {valueTicks.map((value) => (
@@ -75,7 +70,7 @@ export function Axes({ layout, ruled }: Props & { ruled: boolean }): ReactNode {
         </Fragment>
       ))}
       {timeTicks.ticks.map((at) => {
-        const label = timeLabel(at);
+        const label = timeTickLabel(layout, at, format);
         const half = (label.length * CHARACTER_WIDTH) / 2;
         const middle = clamp(x(at), half, plot.right - half);
         return (

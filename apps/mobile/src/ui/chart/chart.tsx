@@ -1,4 +1,10 @@
-import { startOfDay } from '@glomera/shared';
+import {
+  CHART_HEIGHT,
+  layOutChart,
+  startOfDay,
+  type ChartData,
+  type ChartPoint,
+} from '@glomera/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import Svg from 'react-native-svg';
@@ -6,7 +12,6 @@ import { useFormat } from '../../i18n/use-format';
 import { useClock, useToday } from '../clock';
 import { Text } from '../text';
 import { Axes, Bands, Markers } from './backdrop';
-import { CHART_HEIGHT, layOutChart, type ChartData, type ChartPoint } from './layout';
 import { ChosenDot, Series } from './series';
 import { useSpokenSummary } from './use-spoken-summary';
 

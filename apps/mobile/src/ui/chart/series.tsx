@@ -1,8 +1,7 @@
+import { linePath, type ChartLayout, type ChartPoint } from '@glomera/shared';
 import { memo, type ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { useColors } from '../theme/theme';
-import { linePath } from './axes';
-import type { ChartLayout, ChartPoint } from './layout';
 
 const COLORS = { value: 'ink', second: 'outline' } as const;
 /** Closer than this on average, dots would only thicken the line. */

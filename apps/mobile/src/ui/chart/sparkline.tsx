@@ -1,8 +1,7 @@
+import { linePath, scale, spanOf, type ChartPoint, type Span } from '@glomera/shared';
 import type { ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useColors } from '../theme/theme';
-import { linePath, scale, spanOf, type Span } from './axes';
-import type { ChartPoint } from './layout';
 
 interface Props {
   /** Oldest first. */

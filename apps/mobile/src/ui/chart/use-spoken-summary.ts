@@ -1,6 +1,6 @@
+import type { ChartPoint } from '@glomera/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
-import type { ChartPoint } from './layout';
 
 export function useSpokenSummary<Point extends ChartPoint>(
   label: string,

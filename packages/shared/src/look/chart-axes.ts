@@ -1,10 +1,13 @@
-import { DAY_MS } from '@glomera/shared';
+import { DAY_MS } from '../time/clock';
 
 export type Span = readonly [number, number];
 
 export function spanOf(values: readonly number[]): Span {
   return [values.reduce((a, b) => Math.min(a, b)), values.reduce((a, b) => Math.max(a, b))];
 }
+
+export const clamp = (value: number, low: number, high: number): number =>
+  Math.min(Math.max(value, low), high);
 
 /** Maps one span onto another. A span of no length maps to the middle. */
 export function scale([from, to]: Span, [start, end]: Span): (value: number) => number {

@@ -1,7 +1,8 @@
-import { addDays, toInstant } from '@glomera/shared';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { layOutChart } from './layout';
+import { toInstant } from '../time/clock';
+import { addDays } from '../time/days';
+import { layOutChart } from './chart-layout';
 
 const lay = (data) => layOutChart(data, 330, 0);
 
