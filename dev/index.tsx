@@ -7,14 +7,17 @@ import { backendAddress } from './backend-address';
 import { CaughtCodeBanner, showingCaughtCodes } from './overlay/caught-code';
 import { OnlyTab } from './overlay/only-tab';
 import { browserStandIns } from './stand-ins/browser';
+import { LocalPushGateway } from './stand-ins/local-push-gateway';
 
 const isBrowser = Platform.OS === 'web';
 const real = createExpoPorts(backendAddress());
+const push = new LocalPushGateway();
 
 const ports = {
   ...real,
   ...(isBrowser && browserStandIns(real)),
-  server: showingCaughtCodes(real.server),
+  server: push.overhear(showingCaughtCodes(real.server)),
+  push,
 };
 
 const app = (

@@ -1,5 +1,6 @@
 import type { Clock, Locale } from '@glomera/shared';
 import type { FilesPort } from './files-port';
+import type { PushGateway } from './push-gateway';
 import type { ScreenLock } from './screen-lock-port';
 
 export interface KeyValueStore {
@@ -75,4 +76,5 @@ export interface CorePorts {
 export interface Ports extends CorePorts {
   files: FilesPort;
   screenLock: ScreenLock;
+  push?: PushGateway;
 }

@@ -25,6 +25,7 @@ export const PROBLEM_CODES = [
   'ambiguous_date',
   'short_year',
   'future_date',
+  'past_date',
   'not_a_time',
 
   'not_an_email',
@@ -49,6 +50,7 @@ export const PROBLEM_CODES = [
   'empty_result',
   'duplicate_name',
 
+  'dose_unchanged',
   'duplicate_time',
   'no_weekday',
   'end_before_start',

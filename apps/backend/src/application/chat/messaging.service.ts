@@ -12,6 +12,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import type { Caller, LinkScope } from '../../domain/access';
 import { Clock } from '../../domain/clock';
+import { AttachmentsRepository } from '../../infrastructure/attachments/attachments.repository';
 import { MessageWritesRepository } from '../../infrastructure/chat/message-writes.repository';
 import { AccessService } from '../access/access.service';
 import { SessionsService } from '../accounts/sessions.service';
@@ -27,6 +28,7 @@ export class MessagingService {
     private readonly access: AccessService,
     private readonly sessions: SessionsService,
     private readonly writes: MessageWritesRepository,
+    private readonly attachments: AttachmentsRepository,
     private readonly realtime: Realtime,
     private readonly clock: Clock,
   ) {}
@@ -56,7 +58,7 @@ export class MessagingService {
     const scope = await this.enter(caller, threadId);
     const { patientId, doctorId } = scope;
     const actorId = caller.userId;
-    const { message } = await this.writes.change(
+    const { held, message } = await this.writes.change(
       scope,
       { actorId, id: change.id },
       (stored, { lastChangeId, actorName }) => {
@@ -66,6 +68,8 @@ export class MessagingService {
       },
     );
     await this.realtime.publish([patientId, doctorId], CHANGE_EVENTS[change.action], message);
+    if (held?.attachmentId && message.deletedAt)
+      await this.attachments.remove(actorId, [held.attachmentId]);
     return message;
   }
 

@@ -7,6 +7,7 @@ import { useFormat } from '../../i18n/use-format';
 import { useUser } from '../../session/app-context';
 import { useNow } from '../../ui/clock';
 import { Screen } from '../../ui/screen/screen';
+import { ChatNewsCard } from '../chat/chat-news-card';
 import { LatestEgfrCard } from '../egfr/latest-egfr-card';
 import { WellbeingToday } from '../wellbeing/today-card';
 
@@ -15,6 +16,7 @@ export function HomeScreen(): ReactNode {
   return (
     <GreetingScreen>
       <WellbeingToday />
+      <ChatNewsCard />
       <LatestEgfrCard />
     </GreetingScreen>
   );

@@ -10,6 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../session/app-context';
 import { StripSlot } from '../../ui/screen/strip';
 import { TabBar } from '../../ui/screen/tab-bar';
+import { ChatAlerts } from '../chat/chat-alerts';
+import { useChatNews } from '../chat/use-chat-news';
 import { SyncStrip } from '../sync/sync-strip';
 import { AccountScope } from './account-scope';
 import { SCREEN_OPTIONS } from './stack-layout';
@@ -36,6 +38,7 @@ export function TabsLayout(): ReactNode {
       <StripSlot value={STRIP}>
         <RoleTabs />
       </StripSlot>
+      <ChatAlerts />
     </AccountScope>
   );
 }
@@ -60,10 +63,12 @@ function RoleTabs(): ReactNode {
 
 function RoleTabBar(props: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const { messages, instructions } = useChatNews();
   const tabs = TABS_BY_ROLE[useUser().role].map((name) => ({
     name,
     icon: ICONS[name],
     label: t(`account.tabs.${name}`),
+    badge: name === 'chat' ? messages + instructions : 0,
   }));
   return <TabBar {...props} tabs={tabs} />;
 }

@@ -25,6 +25,7 @@ export const problems = {
   ambiguous_date: 'Day and month can be read two ways. Use dots, day first: 25.03.2026',
   short_year: 'Write all four digits of the year',
   future_date: 'This date is in the future',
+  past_date: 'This date has passed',
   not_a_time: 'Enter a time, such as 08:30',
 
   not_an_email: 'Enter an email address, such as name@example.com',
@@ -53,6 +54,7 @@ export const problems = {
   empty_result: 'Add a value, a file or a conclusion',
   duplicate_name: 'This name is already on the list',
 
+  dose_unchanged: 'Change at least one amount',
   duplicate_time: 'This time is already on the list',
   no_weekday: 'Choose at least one day',
   end_before_start: 'The end is before the start',

@@ -31,6 +31,7 @@ export const problems: Russian<'problems'> = {
   ambiguous_date: 'Неясно, где день, а где месяц. Введите через точки: 25.03.2026',
   short_year: 'Укажите год четырьмя цифрами',
   future_date: 'Эта дата ещё не наступила',
+  past_date: 'Эта дата уже прошла',
   not_a_time: 'Введите время, например 08:30',
 
   not_an_email: 'Введите адрес почты, например name@example.com',
@@ -58,6 +59,7 @@ export const problems: Russian<'problems'> = {
   empty_result: 'Добавьте показатель, файл или заключение',
   duplicate_name: 'Такой показатель уже есть в списке',
 
+  dose_unchanged: 'Измените хотя бы одну дозу',
   duplicate_time: 'Это время уже есть в списке',
   no_weekday: 'Выберите хотя бы один день',
   end_before_start: 'Окончание раньше начала',

@@ -7,6 +7,7 @@ import {
   type MessageInput,
 } from '@glomera/shared';
 import type { CorePorts } from '../../platform/ports';
+import type { Transaction } from '../vault';
 import { ChatFetcher } from './chat-fetcher';
 import { ChatHistory, drafts } from './chat-history';
 import { ChatSender, type SenderParts } from './chat-sender';
@@ -39,10 +40,19 @@ export class Chat {
     return (await this.fetcher.threads()) && isSent;
   }
 
-  /** Resolves with the message's id. */
-  send(threadId: string, input: MessageInput): Promise<string> {
-    const id = this.ports.cryptography.randomId();
-    return this.queue(threadId, { action: 'send', id, content: messageContentSchema.parse(input) });
+  /** Resolves with the message's id. What `alongside` writes is saved with it, or not at all. */
+  send(
+    threadId: string,
+    input: MessageInput,
+    alongside?: (transaction: Transaction) => Promise<void>,
+  ): Promise<string> {
+    return this.parts.vault.write(async (transaction) => {
+      const id = this.ports.cryptography.randomId();
+      const content = messageContentSchema.parse(input);
+      await this.sender.queue(transaction, threadId, { action: 'send', id, content });
+      await alongside?.(transaction);
+      return id;
+    });
   }
 
   instruct(threadId: string, input: InstructionInput): Promise<string> {
@@ -80,14 +90,11 @@ export class Chat {
     });
   }
 
-  saveDraft(threadId: string, text: string): Promise<void> {
-    const { vault } = this.parts;
-    return vault.write(async (transaction) => {
-      if (!(await this.history.tables.thread(transaction, threadId))) return;
-      await drafts.updateIn(vault, transaction, ({ [threadId]: old, ...others }) =>
-        text ? { ...others, [threadId]: text } : others,
-      );
-    });
+  async saveDraft(transaction: Transaction, threadId: string, text: string): Promise<void> {
+    if (!(await this.history.tables.thread(transaction, threadId))) return;
+    await drafts.updateIn(this.parts.vault, transaction, ({ [threadId]: old, ...others }) =>
+      text ? { ...others, [threadId]: text } : others,
+    );
   }
 
   /** Removes every other thread from this device. */

@@ -1,0 +1,1 @@
+export { ThreadInstructionsRoute as default } from '../../../../src/features/instructions/instructions-screen';

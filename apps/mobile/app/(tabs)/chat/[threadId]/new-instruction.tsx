@@ -1,0 +1,1 @@
+export { InstructionEditorRoute as default } from '../../../../src/features/instructions/instruction-editor';

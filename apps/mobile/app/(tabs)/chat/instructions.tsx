@@ -1,0 +1,1 @@
+export { InstructionsScreen as default } from '../../../src/features/instructions/instructions-screen';

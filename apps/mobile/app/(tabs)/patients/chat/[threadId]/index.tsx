@@ -1,0 +1,1 @@
+export { ThreadRoute as default } from '../../../../../src/features/chat/thread-screen';

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../session/app-context';
+import { Loadable } from '../../ui/loadable';
+import { Row, RowGroup } from '../../ui/row';
+import { Screen } from '../../ui/screen/screen';
+import { useInstructions } from '../instructions/use-instructions';
+import { LinkToDoctor } from '../links/link-to-doctor';
+import { ThreadListScreen } from './thread-list-screen';
+import { ThreadScreen } from './thread-screen';
+import { useThreads } from './use-threads';
+
+export function ChatTab(): ReactNode {
+  return useUser().role === 'doctor' ? <ThreadListScreen /> : <PatientChat />;
+}
+
+function PatientChat(): ReactNode {
+  const { t } = useTranslation();
+  const threads = useThreads();
+  const thread = threads.data?.[0];
+  if (thread) return <ThreadScreen key={thread.id} thread={thread} />;
+  return (
+    <Screen title={t('chat.title')}>
+      <Loadable query={threads} skeleton={[280]}>
+        {() => <LinkToDoctor />}
+      </Loadable>
+      <KeptInstructions />
+    </Screen>
+  );
+}
+
+function KeptInstructions(): ReactNode {
+  const { t } = useTranslation();
+  const count = useInstructions().data?.length ?? 0;
+  if (count === 0) return null;
+  return (
+    <RowGroup>
+      <Row
+        icon={ClipboardList}
+        title={t('instructions.title')}
+        value={String(count)}
+        onPress={() => router.push('/chat/instructions')}
+      />
+    </RowGroup>
+  );
+}

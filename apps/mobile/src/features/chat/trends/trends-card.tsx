@@ -1,0 +1,89 @@
+import { adherencePercent, trendDoseCounts, type Trends } from '@glomera/shared';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../../i18n/use-format';
+import { Sparkline } from '../../../ui/chart/sparkline';
+import { Icon } from '../../../ui/icon';
+import { Press } from '../../../ui/press';
+import { DASH, Text } from '../../../ui/text';
+import { useCramped } from '../../../ui/use-cramped';
+import { PERCENT_SPAN, trendSeries, WELLBEING_SPAN } from './trend-series';
+import { TrendsSheet } from './trends-sheet';
+
+/** The three trends at a glance. A tap opens their charts. */
+export function TrendsCard({ trends }: { trends: Trends }): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Press
+        accessibilityHint={t('chat.trends.open')}
+        onPress={() => setIsOpen(true)}
+        className="gap-1"
+      >
+        <View className="flex-row items-center justify-between pt-1">
+          <Text variant="label" className="shrink">
+            {t('chat.trends.title')}
+          </Text>
+          <Icon icon={ChevronRight} color="muted" />
+        </View>
+        <TrendLines trends={trends} />
+      </Press>
+      {isOpen && (
+        <TrendsSheet
+          trends={trends}
+          title={t('chat.trends.title')}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function TrendLines({ trends }: { trends: Trends }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const series = trendSeries(trends);
+  const percent = adherencePercent(trendDoseCounts(trends));
+  const [result, mark] = [trends.egfr.at(-1), trends.wellbeing.at(-1)];
+  return (
+    <>
+      <Line
+        label={t('egfr.name')}
+        value={result && format.number(result.egfr)}
+        points={series.egfr}
+      />
+      <Line
+        label={t('chat.trends.adherence')}
+        value={percent === null ? undefined : format.percent(percent)}
+        points={series.adherence}
+        span={PERCENT_SPAN}
+      />
+      <Line
+        label={t('chat.trends.wellbeing')}
+        value={mark && t(`wellbeing.level.${mark.level}`)}
+        points={series.wellbeing}
+        span={WELLBEING_SPAN}
+      />
+    </>
+  );
+}
+
+function Line(
+  props: { label: string; value?: string } & ComponentProps<typeof Sparkline>,
+): ReactNode {
+  const { label, value, ...sparkline } = props;
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <View className="flex-1">
+        <Text variant="detail">{label}</Text>
+        <Text variant="strong" color={value ? 'ink' : 'muted'}>
+          {value ?? DASH}
+        </Text>
+      </View>
+      <Sparkline {...sparkline} width={useCramped() ? 96 : 148} />
+    </View>
+  );
+}
