@@ -3,6 +3,7 @@ import { AccountsModule } from './modules/accounts.module';
 import { AttachmentsModule } from './modules/attachments.module';
 import { ChatModule } from './modules/chat.module';
 import { LinksModule } from './modules/links.module';
+import { OperationsModule } from './modules/operations.module';
 import { RecordsModule } from './modules/records.module';
 
 @Module({
@@ -13,6 +14,7 @@ import { RecordsModule } from './modules/records.module';
     RecordsModule,
     AttachmentsModule,
     ChatModule,
+    OperationsModule,
   ],
 })
 export class AppModule {}

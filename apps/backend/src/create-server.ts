@@ -40,7 +40,7 @@ export async function createServer(settings: Settings, ports: Ports): Promise<Se
   const adapter = createHttpAdapter(settings, ports.logStream);
   const fastify = adapter.getInstance();
   const routes = collectRoutes(fastify);
-  const core = CoreModule.with(settings, ports.clock, createLog(fastify.log));
+  const core = CoreModule.with(settings, ports.clock, createLog(fastify.log), routes);
   const app = await NestFactory.create<NestFastifyApplication>(
     { module: AppModule, imports: [core] },
     adapter,

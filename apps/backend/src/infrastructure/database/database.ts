@@ -96,6 +96,10 @@ export class Database extends Queries {
     }
   }
 
+  async ping(): Promise<void> {
+    await this.pool.query('select');
+  }
+
   close(): Promise<void> {
     return this.pool.end();
   }

@@ -61,6 +61,8 @@ export const Upload = createParamDecorator(
   (_: unknown, context): Readable => requestOf(context).raw,
 );
 
+export const ROUTES = Symbol('routes');
+
 /** The list fills as endpoints are registered. */
 export function collectRoutes(fastify: FastifyInstance): Route[] {
   const routes: Route[] = [];
