@@ -5,3 +5,4 @@ export * from './sample-records';
 export { START, TestApi, useApi } from './test-api';
 export { TestSocket } from './test-socket';
 export { PASSWORD, TestUser } from './test-user';
+export { times } from './times';
