@@ -26,6 +26,7 @@ export const PROBLEM_CODES = [
   'short_year',
   'future_date',
   'past_date',
+  'future_time',
   'not_a_time',
 
   'not_an_email',

@@ -7,7 +7,7 @@ import { useAccount } from '../../session/app-context';
 import { useLocalQuery } from '../../session/use-local-query';
 import { useServerQuery } from '../../session/use-server-query';
 import { FILES_TOPIC, type LocalFile } from '../../storage/files/local-files';
-import { OUTBOX_TOPIC } from '../../storage/outbox';
+import { OUTBOX_TOPIC, type OutboxEntry } from '../../storage/outbox';
 
 export interface FileStatus {
   /** Set once the bytes can be read, from this device or from the server. */
@@ -61,4 +61,10 @@ export function usePhotoUri(file: LocalFile | undefined): UseQueryResult<string>
     staleTime: Infinity,
     gcTime: MINUTE_MS,
   });
+}
+
+/** The files that wait in the queue or have failed, failed ones first. */
+export function useUnsentFiles(): OutboxEntry<LocalFile>[] {
+  const { uploads } = useAccount().files;
+  return useLocalQuery([OUTBOX_TOPIC], ['files'], () => uploads.unsent()).data ?? [];
 }

@@ -17,6 +17,7 @@ import { useConfirm } from '../../ui/overlay/confirm';
 import { Sheet } from '../../ui/overlay/sheet';
 import { useToast } from '../../ui/overlay/toast';
 import { Text } from '../../ui/text';
+import { FailedUploads } from '../files/failed-uploads';
 
 const MOST_REFUSALS_LISTED = 20;
 
@@ -47,6 +48,7 @@ export function SyncSheet({ onClose }: { onClose: () => void }): ReactNode {
     >
       <View className="gap-2.5">
         <RefusedChanges />
+        <FailedUploads />
         <OverruledEdits />
         <Text color="muted">{t('sync.explanation')}</Text>
       </View>

@@ -26,6 +26,7 @@ export const problems = {
   short_year: 'Write all four digits of the year',
   future_date: 'This date is in the future',
   past_date: 'This date has passed',
+  future_time: 'This time is in the future',
   not_a_time: 'Enter a time, such as 08:30',
 
   not_an_email: 'Enter an email address, such as name@example.com',

@@ -1,1 +1,32 @@
-export const vitals = {};
+export const vitals = {
+  title: 'Vitals',
+  add: 'Add a reading',
+  type: {
+    pressure: 'Blood pressure',
+    temperature: 'Temperature',
+    weight: 'Weight',
+    urineOutput: 'Urine output',
+  },
+  about: {
+    pressure: 'In mmHg, seated, after a short rest',
+    temperature: 'As your thermometer shows it',
+    weight: 'Best in the morning, before eating',
+    urineOutput: 'The total of one whole day',
+  },
+  pressureAndPulse: 'Blood pressure and pulse',
+  systolic: 'Upper (SYS)',
+  diastolic: 'Lower (DIA)',
+  pulse: 'Pulse {{pulse}}',
+  day: 'Date',
+  time: 'Time',
+  empty: 'No readings yet',
+  emptyHint:
+    'Note your blood pressure, temperature, weight and urine output. Your doctor sees them too.',
+  noneRecent: 'None lately',
+  tapForTrend: 'Tap a card to see its trend.',
+  recent: 'Recent readings',
+  readings: 'Readings',
+  delete: 'Delete reading',
+  deleteTitle: 'Delete this reading?',
+  deleteMessage: '{{value}} {{unit}} of {{day}} will be gone for you and your doctor.',
+};

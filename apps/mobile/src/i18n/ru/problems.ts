@@ -32,6 +32,7 @@ export const problems: Russian<'problems'> = {
   short_year: 'Укажите год четырьмя цифрами',
   future_date: 'Эта дата ещё не наступила',
   past_date: 'Эта дата уже прошла',
+  future_time: 'Это время ещё не наступило',
   not_a_time: 'Введите время, например 08:30',
 
   not_an_email: 'Введите адрес почты, например name@example.com',

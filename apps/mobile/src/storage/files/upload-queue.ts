@@ -39,6 +39,10 @@ export class UploadQueue {
 
   constructor(private readonly parts: UploadParts) {}
 
+  unsent(): Promise<OutboxEntry<LocalFile>[]> {
+    return this.parts.local.outbox.madeByUser(EVERY_ENTRY);
+  }
+
   retry(ids: string[]): Promise<void> {
     const { vault, local } = this.parts;
     return vault.write(async (transaction) => {
@@ -49,7 +53,7 @@ export class UploadQueue {
 
   /** On a new connection, files that the last one could not carry get another chance. */
   async resume(): Promise<void> {
-    const entries = await this.parts.local.outbox.madeByUser(EVERY_ENTRY);
+    const entries = await this.unsent();
     await this.retry(entries.flatMap(({ key, refusal }) => (refusal === 'unavailable' ? key : [])));
     await this.task.run();
   }

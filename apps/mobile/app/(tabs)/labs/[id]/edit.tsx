@@ -1,0 +1,1 @@
+export { EditLabScreen as default } from '../../../../src/features/labs/lab-editor-screen';

@@ -1,0 +1,1 @@
+export { LabScreen as default } from '../../../../src/features/labs/lab-screen';

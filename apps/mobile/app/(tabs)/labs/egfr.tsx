@@ -1,0 +1,1 @@
+export { EgfrHistoryScreen as default } from '../../../src/features/egfr/history-screen';

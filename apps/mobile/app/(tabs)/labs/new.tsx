@@ -1,0 +1,1 @@
+export { NewLabScreen as default } from '../../../src/features/labs/lab-editor-screen';

@@ -1,0 +1,1 @@
+export { VitalScreen as default } from '../../../../src/features/vitals/vital-screen';

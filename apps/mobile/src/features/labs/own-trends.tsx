@@ -1,0 +1,41 @@
+import { addDays, dailyDoseChanges, daySortTime, type LabResult } from '@glomera/shared';
+import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../session/app-context';
+import { useLocalQuery, useRecords } from '../../session/use-local-query';
+import { tacrolimusDoses } from '../../storage/records/tacrolimus-doses';
+import { RangePicker, rangeReaching, rangeStart, type Range } from '../../ui/chart/range-picker';
+import { useToday } from '../../ui/clock';
+import { Loadable } from '../../ui/loadable';
+import { BloodCountCard } from './blood-count-card';
+import { TacrolimusCard } from './tacrolimus-card';
+import type { TrendProps } from './trend-card';
+
+/** Enough to know the dose that a change on the chart's first day was a change from. */
+const DAYS_OF_LEAD_IN = 15;
+
+/** The chart for the type of `latest`, over the shortest range that reaches it. */
+export function OwnTrend(props: { latest: LabResult; hasRangePicker: boolean }): ReactNode {
+  const { type, takenAt } = props.latest;
+  const today = useToday();
+  const [range = rangeReaching(takenAt, today), setRange] = useState<Range>();
+  const from = rangeStart(range, today);
+  const query = useRecords('lab', { from: from && daySortTime(from) });
+  const Trend = type === 'cbc' ? BloodCountCard : OwnTacrolimus;
+  return (
+    <>
+      {props.hasRangePicker && <RangePicker value={range} onChange={setRange} />}
+      <Loadable query={query} skeleton={[320]}>
+        {(labs) => <Trend raised labs={labs} from={from} to={today} />}
+      </Loadable>
+    </>
+  );
+}
+
+function OwnTacrolimus(props: TrendProps & { labs: readonly LabResult[] }): ReactNode {
+  const account = useAccount();
+  const since = props.from && daySortTime(addDays(props.from, -DAYS_OF_LEAD_IN));
+  const changes = useLocalQuery(['dose', 'medication'], ['tacrolimus', since], async () =>
+    dailyDoseChanges(await tacrolimusDoses(account, since)),
+  );
+  return <TacrolimusCard {...props} doseChanges={changes.data} />;
+}

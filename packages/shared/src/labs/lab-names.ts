@@ -1,0 +1,131 @@
+import type { Locale } from '../api/profile';
+import type { Measure, Unit } from '../clinical/measures';
+import type { LabType } from '../records/lab-result';
+import type { LabWord } from './lab-spellings';
+
+interface LabNames {
+  type: Record<LabType, string>;
+  measure: Record<Measure, string>;
+  unit: Record<Unit, string>;
+  word: Record<LabWord, string>;
+}
+
+/** Here rather than with the app's texts, because the server's report spells results too. */
+export const LAB_NAMES: Record<Locale, LabNames> = {
+  en: {
+    type: {
+      tacrolimus: 'Tacrolimus',
+      cbc: 'Blood count',
+      urinalysis: 'Urinalysis',
+      ultrasound: 'Ultrasound',
+      other: 'Other',
+    },
+    measure: {
+      creatinine: 'Creatinine',
+      egfr: 'eGFR',
+      tacrolimus: 'Tacrolimus level',
+      hemoglobin: 'Hemoglobin',
+      wbc: 'WBC',
+      platelets: 'Platelets',
+      protein: 'Protein',
+      specificGravity: 'Specific gravity',
+      leukocytes: 'Leukocytes',
+      erythrocytes: 'Erythrocytes',
+      systolic: 'Systolic',
+      diastolic: 'Diastolic',
+      pulse: 'Pulse',
+      temperature: 'Temperature',
+      weight: 'Weight',
+      urineOutput: 'Urine output',
+    },
+    unit: {
+      mgdl: 'mg/dL',
+      umol: 'µmol/L',
+      gfr: 'mL/min/1.73 m²',
+      ngml: 'ng/mL',
+      gl: 'g/L',
+      gdl: 'g/dL',
+      e9l: '×10⁹/L',
+      ratio: '',
+      hpf: '/hpf',
+      ul: '/µL',
+      mmhg: 'mmHg',
+      bpm: 'bpm',
+      celsius: '°C',
+      fahrenheit: '°F',
+      kg: 'kg',
+      lb: 'lb',
+      ml: 'mL',
+    },
+    word: {
+      negative: 'Negative',
+      trace: 'Trace',
+      plus1: '1+',
+      plus2: '2+',
+      plus3: '3+',
+      plus4: '4+',
+      few: 'Few',
+      moderate: 'Moderate',
+      many: 'Many',
+      packed: 'Packed field',
+    },
+  },
+  ru: {
+    type: {
+      tacrolimus: 'Такролимус',
+      cbc: 'Анализ крови',
+      urinalysis: 'Анализ мочи',
+      ultrasound: 'УЗИ',
+      other: 'Другое',
+    },
+    measure: {
+      creatinine: 'Креатинин',
+      egfr: 'СКФ',
+      tacrolimus: 'Уровень такролимуса',
+      hemoglobin: 'Гемоглобин',
+      wbc: 'Лейкоциты',
+      platelets: 'Тромбоциты',
+      protein: 'Белок',
+      specificGravity: 'Удельный вес',
+      leukocytes: 'Лейкоциты',
+      erythrocytes: 'Эритроциты',
+      systolic: 'Систолическое',
+      diastolic: 'Диастолическое',
+      pulse: 'Пульс',
+      temperature: 'Температура',
+      weight: 'Вес',
+      urineOutput: 'Диурез',
+    },
+    unit: {
+      mgdl: 'мг/дл',
+      umol: 'мкмоль/л',
+      gfr: 'мл/мин/1,73 м²',
+      ngml: 'нг/мл',
+      gl: 'г/л',
+      gdl: 'г/дл',
+      e9l: '×10⁹/л',
+      ratio: '',
+      hpf: 'в п/зр',
+      ul: 'в мкл',
+      mmhg: 'мм рт. ст.',
+      bpm: 'уд/мин',
+      celsius: '°C',
+      fahrenheit: '°F',
+      kg: 'кг',
+      lb: 'фунт',
+      ml: 'мл',
+    },
+    word: {
+      negative: 'Не обнаружено',
+      trace: 'Следы',
+      plus1: '1+',
+      plus2: '2+',
+      plus3: '3+',
+      plus4: '4+',
+      few: 'Единичные',
+      moderate: 'Умеренно',
+      many: 'Много',
+      packed: 'Сплошь',
+    },
+  },
+};
