@@ -57,6 +57,11 @@ export async function createNodePhone({ server, clock, timeZone = 'Europe/Moscow
     files: nodeFiles(server),
     secureStore: memoryStore(),
     plainStore: memoryStore(),
+    screenLock: {
+      checkOwner: async () => 'confirmed' as const,
+      hideInAppSwitcher: async () => {},
+      onAwayChange: () => () => {},
+    },
     device: {
       name: () => 'Test phone',
       language: () => 'en' as const,
