@@ -7,7 +7,7 @@ export const labDaySchema = z.object({
   /** When blood was drawn. That morning's tacrolimus waits for it. */
   drawnAt: instantSchema.nullable().default(null),
   /** Kept rather than deleted, so that the order does not plan the test again. */
-  cancelledAt: instantSchema.nullable().default(null),
+  cancelled: z.boolean().default(false),
   /** The revision of the order that it follows. Null for the patient's own entry. */
   orderRevision: z.int().min(0).nullable().default(null),
 });
