@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID, webcrypto } from 'node:crypto';
+import { createNotificationCentre } from '@glomera/dev/stand-ins/notifications';
 import mitt from 'mitt';
 import initSqlJs from 'sql.js';
 import { nodeFiles } from './node-files';
@@ -49,11 +50,13 @@ export async function createNodePhone({ server, clock, timeZone = 'Europe/Moscow
     signals.on(signal, listener);
     return () => signals.off(signal, listener);
   };
+  const notificationCentre = createNotificationCentre(clock, 'granted');
 
   const ports = {
     clock,
     server,
     cryptography,
+    notifications: notificationCentre.port,
     files: nodeFiles(server),
     secureStore: memoryStore(),
     plainStore: memoryStore(),
@@ -87,6 +90,7 @@ export async function createNodePhone({ server, clock, timeZone = 'Europe/Moscow
   return {
     ports,
     sqlite,
+    notificationCentre,
     setForeground(inForeground: boolean) {
       state.inForeground = inForeground;
       signals.emit('foreground', inForeground);

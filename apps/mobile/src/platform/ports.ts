@@ -2,6 +2,7 @@ import type { Clock, Locale } from '@glomera/shared';
 import type { FilesPort } from './files-port';
 import type { PushGateway } from './push-gateway';
 import type { ScreenLock } from './screen-lock-port';
+import type { Notifications } from './notifications-port';
 
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
@@ -77,4 +78,5 @@ export interface Ports extends CorePorts {
   files: FilesPort;
   screenLock: ScreenLock;
   push?: PushGateway;
+  notifications: Notifications;
 }

@@ -1,6 +1,7 @@
 import { startChat } from '../features/chat/start-chat';
 import { startFiles, wipeFiles } from '../features/files/start-files';
 import { startAppLock, type AppLock } from '../features/privacy/lock/app-lock';
+import { startReminders, type DoseServices } from '../features/reminders/start-reminders';
 import type { Ports } from '../platform/ports';
 import type { Chat } from '../storage/chat/chat';
 import type { FileService } from '../storage/files/file-service';
@@ -9,7 +10,7 @@ import type { AccountKeeper } from './session';
 import { stayCurrent } from './stay-current';
 
 /** The core, and the features' services that run with no screen, also behind a locked one. */
-export interface Account extends CoreAccount {
+export interface Account extends CoreAccount, DoseServices {
   chat: Chat;
   files: FileService;
   lock: AppLock;
@@ -21,6 +22,7 @@ export function createAccountKeeper(ports: Ports): AccountKeeper<Account> {
       const core = await openCoreAccount(ports, source);
       const account: Account = {
         ...core,
+        ...startReminders(core, ports),
         chat: startChat(core, ports),
         files: startFiles(core, ports),
         lock: await startAppLock(core, ports),
@@ -29,6 +31,7 @@ export function createAccountKeeper(ports: Ports): AccountKeeper<Account> {
       return account;
     },
     async wipe() {
+      await ports.notifications.removeAll();
       await wipeFiles(ports.files);
     },
   };

@@ -25,6 +25,7 @@ export const sync = {
     dose: 'Dose',
     wellbeing: 'Well-being',
     lab: 'Lab result',
+    labDay: 'Planned test',
     vital: 'Vitals',
   },
 };

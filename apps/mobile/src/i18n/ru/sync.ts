@@ -33,6 +33,7 @@ export const sync: Russian<'sync'> = {
     dose: 'Приём',
     wellbeing: 'Самочувствие',
     lab: 'Анализ',
+    labDay: 'Предстоящий анализ',
     vital: 'Измерение',
   },
 };

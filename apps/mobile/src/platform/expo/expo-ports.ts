@@ -7,6 +7,7 @@ import { openExpoDatabase } from './database';
 import { expoDevice } from './device';
 import { expoFiles } from './files';
 import { expoScreenLock } from './screen-lock';
+import { expoNotifications } from './notifications';
 import { expoSecureStore } from './secure-store';
 
 export function createExpoPorts(serverUrl: string): Ports {
@@ -15,6 +16,7 @@ export function createExpoPorts(serverUrl: string): Ports {
     server: serverAt(serverUrl),
     device: expoDevice,
     files: expoFiles,
+    notifications: expoNotifications,
     cryptography: expoCryptography,
     screenLock: expoScreenLock,
     secureStore: expoSecureStore,
