@@ -125,6 +125,33 @@ CREATE TABLE "invite_codes" (
 	"used_by" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "assessments" (
+	"link_id" uuid PRIMARY KEY NOT NULL,
+	"valid_until" timestamp with time zone NOT NULL,
+	"raised_at" timestamp with time zone,
+	"version" integer NOT NULL,
+	"rank" smallint NOT NULL,
+	"inputs" text NOT NULL,
+	"name_key" text COLLATE "C" NOT NULL,
+	"summary" json NOT NULL,
+	"memory" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reviewed_flags" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"link_id" uuid NOT NULL,
+	"reviewed_at" timestamp with time zone NOT NULL,
+	"flag" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tacrolimus_targets" (
+	"patient_id" uuid NOT NULL,
+	"from" date NOT NULL,
+	"min" double precision NOT NULL,
+	"max" double precision NOT NULL,
+	CONSTRAINT "tacrolimus_targets_pkey" PRIMARY KEY("patient_id","from")
+);
+--> statement-breakpoint
 CREATE TABLE "record_heads" (
 	"patient_id" uuid PRIMARY KEY NOT NULL,
 	"seq" bigint DEFAULT 0 NOT NULL,
@@ -161,6 +188,9 @@ ALTER TABLE "doctor_links" ADD CONSTRAINT "doctor_links_patient_id_users_id_fk" 
 ALTER TABLE "doctor_links" ADD CONSTRAINT "doctor_links_doctor_id_users_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_doctor_id_users_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_codes" ADD CONSTRAINT "invite_codes_used_by_users_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assessments" ADD CONSTRAINT "assessments_link_id_doctor_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."doctor_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviewed_flags" ADD CONSTRAINT "reviewed_flags_link_id_assessments_link_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."assessments"("link_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tacrolimus_targets" ADD CONSTRAINT "tacrolimus_targets_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_heads" ADD CONSTRAINT "record_heads_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_patient" ON "audit_entries" USING btree ("patient_id","read_at");--> statement-breakpoint
@@ -178,6 +208,7 @@ CREATE UNIQUE INDEX "doctor_links_current" ON "doctor_links" USING btree ("patie
 CREATE INDEX "doctor_links_patient" ON "doctor_links" USING btree ("patient_id");--> statement-breakpoint
 CREATE INDEX "doctor_links_doctor" ON "doctor_links" USING btree ("doctor_id","status");--> statement-breakpoint
 CREATE INDEX "invite_codes_doctor" ON "invite_codes" USING btree ("doctor_id","expires_at");--> statement-breakpoint
+CREATE INDEX "reviewed_flags_link" ON "reviewed_flags" USING btree ("link_id","reviewed_at");--> statement-breakpoint
 CREATE INDEX "records_changes" ON "records" USING btree ("patient_id","seq");--> statement-breakpoint
 CREATE INDEX "records_window" ON "records" USING btree ("patient_id","kind","sort_time","status");--> statement-breakpoint
 CREATE VIEW "public"."instructions" AS (

@@ -4,6 +4,7 @@ import { AttachmentsModule } from './modules/attachments.module';
 import { ChatModule } from './modules/chat.module';
 import { LinksModule } from './modules/links.module';
 import { OperationsModule } from './modules/operations.module';
+import { PatientsModule } from './modules/patients.module';
 import { RecordsModule } from './modules/records.module';
 
 @Module({
@@ -15,6 +16,7 @@ import { RecordsModule } from './modules/records.module';
     AttachmentsModule,
     ChatModule,
     OperationsModule,
+    PatientsModule,
   ],
 })
 export class AppModule {}

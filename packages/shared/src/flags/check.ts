@@ -29,6 +29,6 @@ export function findingsOf(checks: readonly Check[], today: Day): Finding[] {
 
 /** The same for as long as the same reading meets the same rule. */
 export function fingerprintOf({ source, day, observed, reason }: Finding): string {
-  const reading = observed ? [day, ...Object.values(observed)] : [];
+  const reading = observed ? [day, ...Object.entries(observed).sort()] : [];
   return [reason.rule, source, ...reading, 'at' in reason ? reason.at : ''].join();
 }

@@ -1,0 +1,89 @@
+import { isKind, localDay, READING_KINDS, type SyncRecord } from '@glomera/shared';
+import { Injectable } from '@nestjs/common';
+import type { LinkScope } from '../../domain/access';
+import { Clock } from '../../domain/clock';
+import { assess } from '../../domain/patients/assess';
+import { Database, type Queries } from '../../infrastructure/database/database';
+import { Jobs } from '../../infrastructure/jobs/jobs';
+import {
+  AssessmentsRepository,
+  type Among,
+} from '../../infrastructure/patients/assessments.repository';
+import { FactsRepository } from '../../infrastructure/patients/facts.repository';
+import { Realtime } from '../realtime/realtime';
+import { RecordListeners } from '../records/record-listeners';
+import { AlertMailer } from './alert-mailer';
+
+const BATCH_SIZE = 250;
+
+/** Most writes schedule or take a dose. Those can wait for the next sweep or read. */
+function mayRaiseFlag(record: SyncRecord): boolean {
+  return !isKind(record, 'dose') || (record.data?.status === 'skipped' && record.data.critical);
+}
+
+/** Keeps flags and worklist rows true: after writes, as time passes, and before every read. */
+@Injectable()
+export class Assessor {
+  constructor(
+    private readonly assessments: AssessmentsRepository,
+    private readonly facts: FactsRepository,
+    private readonly database: Database,
+    private readonly mailer: AlertMailer,
+    private readonly realtime: Realtime,
+    private readonly clock: Clock,
+    listeners: RecordListeners,
+    jobs: Jobs,
+  ) {
+    listeners.add({
+      kinds: [...READING_KINDS, 'medication', 'dose'],
+      wakesOn: mayRaiseFlag,
+      handle: ({ patientId }) => this.refresh({ patientId }),
+    });
+    jobs.every('minute', 'assess_patients', () => this.refresh('all'));
+    jobs.every('hour', 'delete_ended_assessments', () => assessments.deleteEnded());
+  }
+
+  /** One query when nothing is outdated. */
+  async refresh(among: Among): Promise<void> {
+    const linkIds = await this.assessments.outdated(among, this.clock.now());
+    while (linkIds.length > 0)
+      linkIds.push(...(await this.assessBatch(linkIds.splice(0, BATCH_SIZE))));
+  }
+
+  /** Makes a change that the assessment depends on, and assesses the patient again. */
+  async after(scope: LinkScope, change: (transaction: Queries) => Promise<void>): Promise<void> {
+    await this.database.transaction(async (transaction) => {
+      await this.assessments.outdate(scope, transaction);
+      await change(transaction);
+    });
+    await this.refresh({ patientId: scope.patientId });
+  }
+
+  /** Gives the links to look at again, because someone else saved theirs first. */
+  private async assessBatch(linkIds: string[]): Promise<string[]> {
+    const now = this.clock.now();
+    const requests = (await this.assessments.subjects(linkIds, now)).map((subject) => ({
+      subject,
+      time: { now, timeZone: subject.timeZone, today: localDay(now, subject.timeZone) },
+    }));
+    if (requests.length === 0) return [];
+    const loaded = await this.facts.load(requests, now);
+    const results = loaded.map(({ subject, facts, time }) => assess(subject, facts, time));
+
+    // A mail is queued together with the assessment that calls for it, so it is queued once.
+    const saved = await this.database.transaction(async (transaction) => {
+      const kept = await this.assessments.save(results, transaction);
+      for (const alert of kept.flatMap(({ alerts }) => alerts))
+        await this.mailer.enqueue(alert, transaction);
+      return kept;
+    });
+    await Promise.all(
+      saved
+        .filter(({ isNews }) => isNews)
+        .map(({ subject: { doctorId, patientId } }) =>
+          this.realtime.publish([doctorId], 'worklist.changed', { patientId }),
+        ),
+    );
+    return results.filter((result) => !saved.includes(result)).map(({ subject }) => subject.linkId);
+  }
+}

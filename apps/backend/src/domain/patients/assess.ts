@@ -1,0 +1,148 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  adherenceWindow,
+  byLevel,
+  checkDoseChanges,
+  checkDoses,
+  checkReadings,
+  checkSilence,
+  checkStoppedDrugs,
+  DOSE_CHANGE_DUE_MS,
+  findingsOf,
+  HOUR_MS,
+  medicationStatusOn,
+  MISSED_AFTER_MS,
+  READING_KINDS,
+  SILENT_AFTER_MS,
+  toInstant,
+  type Check,
+  type Day,
+  type Flag,
+  type FlagEntry,
+  type Instant,
+  type PatientSummary,
+  type PatientTime,
+} from '@glomera/shared';
+import { advanceFlags } from './advance-flags';
+import type { Alert } from './alert-mails';
+import { RANKS, type Assessment, type Facts, type Memory, type Subject } from './assessment';
+
+const REMIND_AFTER_MS = HOUR_MS;
+const NO_MEMORY: Memory = { flags: [], raised: {}, criticalDrugs: [], reminded: [] };
+
+function trackCriticalDrugs(
+  known: Memory['criticalDrugs'],
+  { medication }: Facts,
+  { now, today }: PatientTime,
+): Memory['criticalDrugs'] {
+  const present = medication
+    .filter((drug) => drug.critical && medicationStatusOn(drug, today) !== 'ended')
+    .map(({ id, name }) => ({ id, name }));
+  const gone = known.filter(({ id }) => !medication.some((drug) => drug.id === id));
+  return [...present, ...gone.map((drug) => ({ deletedAt: toInstant(now), ...drug }))];
+}
+
+function overdueUnread({ instructions }: Facts, now: number): string[] {
+  return instructions
+    .filter(({ isRead, status }) => !isRead && status === 'open')
+    .filter(({ revisedAt }) => now - Date.parse(revisedAt) >= REMIND_AFTER_MS)
+    .map(({ id, revision }) => `${id} ${revision}`);
+}
+
+function nextChange(
+  subject: Subject,
+  facts: Facts,
+  { now, today, timeZone }: PatientTime,
+): Instant {
+  const moments = [
+    Date.parse(adherenceWindow(1, today, timeZone).to),
+    Date.parse(subject.lastHeardAt) + SILENT_AFTER_MS,
+    ...(facts.nextDueAt ? [Date.parse(facts.nextDueAt) + MISSED_AFTER_MS] : []),
+    ...facts.instructions.flatMap(({ revisedAt }) =>
+      [REMIND_AFTER_MS, DOSE_CHANGE_DUE_MS].map((delay) => Date.parse(revisedAt) + delay),
+    ),
+  ];
+  return toInstant(Math.min(...moments.filter((moment) => moment > now)));
+}
+
+function criticalOn(today: Day, checks: Check[]): FlagEntry | undefined {
+  const marks = checks.filter(
+    ({ day, observed }) =>
+      day === today && observed?.of === 'wellbeing' && observed.level === 'critical',
+  );
+  const [finding] = findingsOf(marks, today);
+  return finding && { ...finding, fate: null };
+}
+
+/** The newest of its most serious entries, among those that still stand if any does. */
+function leadingEntry({ entries }: Flag): FlagEntry[] {
+  const standing = entries.filter(({ fate }) => !fate);
+  return [...(standing.length > 0 ? standing : entries)].sort(byLevel).slice(0, 1);
+}
+
+function latestFigures(
+  facts: Facts,
+  today: Day,
+): Pick<PatientSummary, 'wellbeing' | 'egfr' | 'week'> {
+  const mark = facts.wellbeing.filter(({ day }) => day <= today).at(-1);
+  const result = facts.egfr.at(-1);
+  return {
+    wellbeing: mark ? { day: mark.day, level: mark.level } : null,
+    egfr: result ? { egfr: result.egfr, stage: result.stage, sampleDate: result.sampleDate } : null,
+    week: facts.week,
+  };
+}
+
+/** Runs every rule over a patient's record as it stands. Running it again changes nothing. */
+export function assess(subject: Subject, facts: Facts, time: PatientTime): Assessment {
+  const { patientId, linkId, doctorId, displayName, transplantDate } = subject;
+  const { now, today } = time;
+  const before = subject.memory ?? NO_MEMORY;
+  const context = { ...time, transplantDate, targets: facts.targets };
+  const criticalDrugs = trackCriticalDrugs(before.criticalDrugs, facts, time);
+  const deleted = criticalDrugs.flatMap(({ deletedAt, ...drug }) =>
+    deletedAt ? { ...drug, deletedAt } : [],
+  );
+  const checks = [
+    ...READING_KINDS.flatMap((kind) => checkReadings(kind, facts[kind], context)),
+    ...checkDoses(facts.dose, now),
+    ...checkStoppedDrugs(facts.medication, deleted, time),
+    ...checkDoseChanges(facts.instructions, facts.medication, time),
+    ...checkSilence(subject.lastHeardAt, time),
+  ];
+  const { flags, raised, hasAlert } = advanceFlags(before, checks, time);
+
+  const reminded = overdueUnread(facts, now);
+  const alerts: Alert[] = [];
+  if (hasAlert) alerts.push({ userId: doctorId, about: 'urgentFlag' });
+  if (reminded.some((unread) => !before.reminded.includes(unread)))
+    alerts.push({ userId: patientId, about: 'unreadInstruction' });
+
+  const critical = criticalOn(today, checks);
+  const others = flags.filter(({ kind }) => kind !== critical?.kind).flatMap(leadingEntry);
+  const concerns = critical ? [critical, ...others] : others;
+  const level = (critical ?? flags[0])?.level ?? null;
+  const summary = {
+    patientId,
+    linkId,
+    displayName,
+    today,
+    level,
+    concerns,
+    ...latestFigures(facts, today),
+  };
+  return {
+    subject,
+    memory: { flags, raised, criticalDrugs, reminded },
+    summary,
+    rank: RANKS[critical ? 'criticalToday' : (level ?? 'none')],
+    raisedAt:
+      flags
+        .flatMap((flag) => (flag.level === level ? flag.raisedAt : []))
+        .sort()
+        .at(-1) ?? null,
+    validUntil: nextChange(subject, facts, time),
+    alerts,
+    isNews: !isDeepStrictEqual([summary, flags], [subject.summary, before.flags]),
+  };
+}
