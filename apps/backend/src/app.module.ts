@@ -5,6 +5,7 @@ import { ChatModule } from './modules/chat.module';
 import { LinksModule } from './modules/links.module';
 import { OperationsModule } from './modules/operations.module';
 import { PatientsModule } from './modules/patients.module';
+import { PrivacyModule } from './modules/privacy.module';
 import { RecordsModule } from './modules/records.module';
 
 @Module({
@@ -17,6 +18,7 @@ import { RecordsModule } from './modules/records.module';
     ChatModule,
     OperationsModule,
     PatientsModule,
+    PrivacyModule,
   ],
 })
 export class AppModule {}

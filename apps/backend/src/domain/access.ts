@@ -1,4 +1,4 @@
-import type { RecordKind, Role } from '@glomera/shared';
+import type { Role } from '@glomera/shared';
 
 /** Who is asking, and from which signed-in device. */
 export interface Caller {
@@ -23,6 +23,3 @@ export interface ActiveLink {
 
 /** Proof that the caller is one side of an active link. */
 export type LinkScope = PatientScope & ActiveLink;
-
-/** The part of a record that a doctor read. */
-export type AuditArea = RecordKind | 'list' | 'overview' | 'attachment' | 'report';

@@ -13,6 +13,7 @@ export const API_ERRORS = {
 
   unauthenticated: [401, 'A valid access token is needed.'],
   wrong_credentials: [401, 'The email or password is wrong.'],
+  wrong_password: [401, 'The password is wrong.'],
   wrong_code: [401, 'The code is wrong or has expired.'],
   session_expired: [401, 'The sign-in has expired. Sign in again.'],
   device_revoked: [401, 'This device was signed out.'],

@@ -1,6 +1,6 @@
-import { ApiError, toInstant } from '@glomera/shared';
+import { ApiError, toInstant, type AuditArea } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
-import type { ActiveLink, AuditArea, Caller, LinkScope, PatientScope } from '../../domain/access';
+import type { ActiveLink, Caller, LinkScope, PatientScope } from '../../domain/access';
 import { Clock } from '../../domain/clock';
 import { AccessRepository } from '../../infrastructure/access/access.repository';
 

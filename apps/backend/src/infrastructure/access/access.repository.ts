@@ -1,6 +1,6 @@
-import type { Instant } from '@glomera/shared';
+import type { AuditArea, Instant } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
-import type { ActiveLink, AuditArea } from '../../domain/access';
+import type { ActiveLink } from '../../domain/access';
 import { Database } from '../database/database';
 
 const activeLinkBy = (column: string): string => `

@@ -1,5 +1,5 @@
+import type { AuditArea } from '@glomera/shared';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import type { AuditArea } from '../../domain/access';
 import { userReference, users } from '../accounts/accounts.schema';
 import { instant } from '../database/columns';
 

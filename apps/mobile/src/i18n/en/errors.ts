@@ -14,6 +14,7 @@ export const errors = {
 
   unauthenticated: 'Please sign in again.',
   wrong_credentials: 'The email or password is wrong.',
+  wrong_password: 'The password is wrong.',
   wrong_code: 'The code is wrong or has expired.',
   session_expired: 'Your sign-in has expired. Please sign in again.',
   device_revoked: 'This device was signed out.',

@@ -14,6 +14,7 @@ export const errors: Russian<'errors'> = {
 
   unauthenticated: 'Пожалуйста, войдите снова.',
   wrong_credentials: 'Неверная почта или пароль.',
+  wrong_password: 'Неверный пароль.',
   wrong_code: 'Код неверный или устарел.',
   session_expired: 'Срок входа истёк. Пожалуйста, войдите снова.',
   device_revoked: 'На этом устройстве выполнен выход.',
