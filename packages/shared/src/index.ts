@@ -49,6 +49,7 @@ export * from './look/chart-axes';
 export * from './look/chart-layout';
 export * from './look/egfr-chart';
 export * from './look/palette';
+export * from './look/target-bands';
 export * from './look/tones';
 export * from './primitives';
 export * from './records/dose-event';

@@ -1,6 +1,6 @@
 import { addDays, dailyDoseChanges, daySortTime, type LabResult } from '@glomera/shared';
 import { useState, type ReactNode } from 'react';
-import { useAccount } from '../../session/app-context';
+import { useAccount, useUser } from '../../session/app-context';
 import { useLocalQuery, useRecords } from '../../session/use-local-query';
 import { tacrolimusDoses } from '../../storage/records/tacrolimus-doses';
 import { RangePicker, rangeReaching, rangeStart, type Range } from '../../ui/chart/range-picker';
@@ -9,6 +9,7 @@ import { Loadable } from '../../ui/loadable';
 import { BloodCountCard } from './blood-count-card';
 import { TacrolimusCard } from './tacrolimus-card';
 import type { TrendProps } from './trend-card';
+import { useTargets } from './use-targets';
 
 /** Enough to know the dose that a change on the chart's first day was a change from. */
 const DAYS_OF_LEAD_IN = 15;
@@ -33,9 +34,10 @@ export function OwnTrend(props: { latest: LabResult; hasRangePicker: boolean }):
 
 function OwnTacrolimus(props: TrendProps & { labs: readonly LabResult[] }): ReactNode {
   const account = useAccount();
+  const targets = useTargets(useUser().id);
   const since = props.from && daySortTime(addDays(props.from, -DAYS_OF_LEAD_IN));
   const changes = useLocalQuery(['dose', 'medication'], ['tacrolimus', since], async () =>
     dailyDoseChanges(await tacrolimusDoses(account, since)),
   );
-  return <TacrolimusCard {...props} doseChanges={changes.data} />;
+  return <TacrolimusCard {...props} doseChanges={changes.data} targets={targets} />;
 }
