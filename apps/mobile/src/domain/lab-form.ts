@@ -52,6 +52,7 @@ export function labFormSchema(type: LabType, today: Day): z.ZodType<RecordData<'
     };
 
     const filled = fields.lines.filter(({ name, value, unit }, index) => {
+      if (type === 'tacrolimus') return true;
       if (type !== 'other' || !(name || value || unit)) return !!value;
       const message = nameProblem(name, names.slice(0, index));
       if (message) refuse(message, ['lines', index, 'name']);
@@ -74,7 +75,11 @@ export function labFormSchema(type: LabType, today: Day): z.ZodType<RecordData<'
       },
       { error: problemErrorMap },
     );
-    lab.error?.issues.forEach(({ message, path }) => refuse(message, fieldAt(path)));
+    // A value that lacks only its name has been told so, and the result is not empty.
+    const hasValue = fields.lines.some(({ value }) => value);
+    lab.error?.issues
+      .filter(({ message }) => !(hasValue && message === problem('empty_result')))
+      .forEach(({ message, path }) => refuse(message, fieldAt(path)));
     return lab.data ?? z.NEVER;
   });
 }

@@ -1,7 +1,10 @@
 import { MEASURES, type Measure, type Unit, type User } from '@glomera/shared';
 
 /** The unit to offer for a first entry. After that, the last one used is offered. */
-export function usualUnit(measure: Measure, user: User): Unit {
+export function usualUnit(
+  measure: Measure,
+  user: Pick<User, 'creatinineUnit' | 'locale' | 'timeZone'>,
+): Unit {
   const usual: Partial<Record<Measure, Unit>> = {
     ...(user.creatinineUnit === 'mgdl' && { hemoglobin: 'gdl', protein: 'mgdl' }),
     ...(user.locale === 'en' &&

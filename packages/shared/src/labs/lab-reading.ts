@@ -13,6 +13,7 @@ import {
   COMPARATOR_SPELLINGS,
   COMPARATORS,
   LAB_WORDS,
+  OUT_OF_RANGE_MARK,
   UNIT_SPELLINGS,
   WORD_SPELLINGS,
   type LabWord,
@@ -60,6 +61,7 @@ function tidy(text: string): string {
     .replace(/ ?[-‐‑‒–—−] ?/g, '-')
     .replace(/ ?[/\\] ?/g, '/')
     .trim()
+    .replace(OUT_OF_RANGE_MARK, '')
     .replace(/([a-zа-я])\.$/, '$1');
 }
 

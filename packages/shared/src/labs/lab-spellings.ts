@@ -11,7 +11,7 @@ export const WORD_SPELLINGS = {
   plus2: /^(\+{2}|2 ?\+|\+2)$/,
   plus3: /^(\+{3}|3 ?\+|\+3)$/,
   plus4: /^(\+{4}|4 ?\+|\+4)$/,
-  few: /^(rare|few|occ(asional)?|ед(ин(ичн[а-я]*)?)?|(небольш|незнач)[а-я.]*( кол[а-я-]*)?)$/,
+  few: /^(rare|few|occ(asional)?|ед(ин(ичн[а-я]*)?)?(\.? в преп[а-я]*)?|(небольш|незнач)[а-я.]*( кол[а-я-]*)?)$/,
   moderate: /^(mod(erate)?|умерен[а-я.]*( кол[а-я-]*)?)$/,
   many: /^(many|numerous|много|(в )?(больш|знач)[а-я.]* кол[а-я-]*)$/,
   packed:
@@ -32,13 +32,17 @@ export const COMPARATOR_SPELLINGS = {
 export type Comparator = keyof typeof COMPARATOR_SPELLINGS;
 export const COMPARATORS = Object.keys(COMPARATOR_SPELLINGS) as Comparator[];
 
+/** What sheets print after a value outside their reference range. */
+export const OUT_OF_RANGE_MARK = /( (h|l|high|low)| ?\((h|l|high|low)\)| ?[*↑↓]+)$/;
+
 /** A unit copied from the sheet along with its value. */
 export const UNIT_SPELLINGS: Partial<Record<Unit, RegExp>> = {
   ngml: /(ng\/ml|нг\/мл|(mc|[uµμ])g\/l|мкг\/л)$/,
-  gl: /(g\/l|г\/л)$/,
+  gl: /(g\/l|г\/л|‰)$/,
   gdl: /(g\/dl|г\/дл)$/,
   mgdl: /(mg\/dl|мг\/дл)$/,
   e9l: /(([x×х*·] ?| )10 ?([\^*e]?[9⁹]\/[lл]|[\^*e]?[3³]\/((mc|[uµμ])l|мкл))|(k|thousand)\/(mc|[uµμ])l|тыс\.?\/мкл)$/,
+  ratio: /(g\/m?l|г\/м?л)$/,
   hpf: /((\/|per )?hpf|(в ?)?п[/.] ?зр?|в пол[ея] зр(ения)?)$/,
   ul: /((cells)?(\/|per )(mc|[uµμ])l|(кл(еток|\.)?)?(\/|в )мкл)$/,
 };

@@ -65,12 +65,13 @@ export const vitalSchema = entered.superRefine((vital, context) => {
   const refuse = (message: string, field: string): void =>
     context.addIssue({ code: 'custom', path: [field], message });
 
-  if (vital.type === 'pressure' && vital.systolic <= vital.diastolic)
-    refuse(problem('pressure_swapped'), 'systolic');
   if (vital.type === 'urineOutput' && vital.value > 0 && vital.value < LEAST_MEASURABLE_ML)
     refuse(problem('litres_for_millilitres', { value: Math.round(vital.value * 1000) }), 'value');
   for (const { measure, value, unit } of vitalQuantities(vital)) {
     const message = measureProblem(measure, value, unit);
     if (message) refuse(message, vital.type === 'pressure' ? measure : 'value');
   }
+  // Beside an impossible number, the order is not the likely mistake.
+  if (vital.type === 'pressure' && vital.systolic <= vital.diastolic && context.issues.length === 0)
+    refuse(problem('pressure_swapped'), 'systolic');
 });
