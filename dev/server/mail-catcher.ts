@@ -18,10 +18,15 @@ export interface MailCatcher {
   close(): Promise<void>;
 }
 
-/** A real SMTP server on loopback that keeps what it is sent. */
-export async function startMailCatcher(port = 0): Promise<MailCatcher> {
+/** A real SMTP server on loopback that keeps what it is sent. With `tls`, it speaks only TLS. */
+export async function startMailCatcher(
+  port = 0,
+  tls?: { key: string; cert: string },
+): Promise<MailCatcher> {
   const caught: CaughtMail[] = [];
   const smtp = new SMTPServer({
+    ...tls,
+    secure: tls !== undefined,
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 100,
