@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../session/app-context';
-import { drafts } from '../../storage/chat/chat-history';
+import { drafts } from '../../storage/chat/chat-settings';
 import { IconButton } from '../../ui/icon-button';
 import { Input } from '../../ui/input';
 import { useToast } from '../../ui/overlay/toast';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUser } from '../../session/app-context';
 import { useSetting } from '../../session/use-local-query';
-import { drafts } from '../../storage/chat/chat-history';
+import { drafts } from '../../storage/chat/chat-settings';
 import type { HeldThread } from '../../storage/chat/chat-tables';
 import { Avatar } from '../../ui/avatar';
 import { CountBadge } from '../../ui/badge';

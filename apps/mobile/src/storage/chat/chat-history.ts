@@ -2,6 +2,7 @@ import { previewOf, type Message, type Page, type Thread, type User } from '@glo
 import { dequal } from 'dequal/lite';
 import { Setting } from '../setting';
 import type { Transaction, Vault } from '../vault';
+import { closedThread, drafts } from './chat-settings';
 import { ChatTables, THREADS_TOPIC, type HeldThread } from './chat-tables';
 import { chatOutbox, withUnsent, type ShownMessage } from './unsent-changes';
 
@@ -11,8 +12,6 @@ export interface ThreadWindow {
   messages: ShownMessage[];
 }
 
-/** What was typed and not sent, by thread. */
-export const drafts = new Setting<Record<string, string>>('drafts', {});
 const hasThreadList = new Setting(THREADS_TOPIC, false);
 
 /** A thread new to this device is followed from now on. Its past is fetched when it is read. */
@@ -65,7 +64,7 @@ export class ChatHistory {
       const changed = threads.filter((thread) => !dequal(thread, held.get(thread.id)));
       await this.tables.putThreads(transaction, changed);
       listed.forEach(({ id }) => held.delete(id));
-      await this.dropIn(transaction, [...held.keys()]);
+      await this.dropIn(transaction, [...held.values()]);
       await hasThreadList.updateIn(this.vault, transaction, () => true);
       return threads;
     });
@@ -116,15 +115,19 @@ export class ChatHistory {
   drop(isClosed: (threadId: string) => boolean): Promise<void> {
     return this.vault.write(async (transaction) => {
       const threads = await this.tables.threads(transaction);
-      await this.dropIn(transaction, threads.map(({ id }) => id).filter(isClosed));
+      await this.dropIn(
+        transaction,
+        threads.filter(({ id }) => isClosed(id)),
+      );
     });
   }
 
-  private async dropIn(transaction: Transaction, ids: string[]): Promise<void> {
-    if (ids.length === 0) return;
-    await this.tables.dropThreads(transaction, ids, {
-      keepInstructions: this.user.role === 'patient',
-    });
+  private async dropIn(transaction: Transaction, threads: HeldThread[]): Promise<void> {
+    const [first] = threads;
+    if (!first) return;
+    const ids = threads.map(({ id }) => id);
+    const isPatient = this.user.role === 'patient';
+    await this.tables.dropThreads(transaction, ids, { keepInstructions: isPatient });
     const outbox = chatOutbox(this.vault);
     const unsent = await outbox.under(transaction, '');
     const orphans = unsent.filter(({ payload }) => ids.includes(payload.context.threadId));
@@ -135,6 +138,11 @@ export class ChatHistory {
     await drafts.updateIn(this.vault, transaction, (all) =>
       Object.fromEntries(Object.entries(all).filter(([id]) => !ids.includes(id))),
     );
+    if (!isPatient) return;
+    await closedThread.updateIn(this.vault, transaction, () => ({
+      peerName: first.peerName,
+      unsent: orphans.filter(({ payload }) => payload.change.action === 'send').length,
+    }));
   }
 
   /** An answer about a thread that was dropped meanwhile must not bring it back. */

@@ -9,8 +9,9 @@ import {
 import type { CorePorts } from '../../platform/ports';
 import type { Transaction } from '../vault';
 import { ChatFetcher } from './chat-fetcher';
-import { ChatHistory, drafts } from './chat-history';
+import { ChatHistory } from './chat-history';
 import { ChatSender, type SenderParts } from './chat-sender';
+import { drafts } from './chat-settings';
 import { PresenceTracker } from './presence';
 
 type Parts = Pick<SenderParts, 'api' | 'socket' | 'vault' | 'profile'>;
