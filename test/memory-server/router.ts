@@ -12,7 +12,7 @@ import {
 type Handler<R extends Route> = (
   request: RouteRequest<R>,
   caller: Caller,
-) => RouteReply<R> extends null ? undefined : RouteReply<R>;
+) => RouteReply<R> extends null ? unknown : RouteReply<R>;
 
 interface Endpoint {
   route: Route;
@@ -68,5 +68,8 @@ export function pageOf<T>(
   { cursor, limit }: PageQuery,
 ): Page<T> {
   const rest = all.slice(all.findIndex((item) => keyOf(item) === cursor) + 1);
-  return { items: rest.slice(0, limit), next: rest.length > limit ? keyOf(rest[limit - 1]!) : null };
+  return {
+    items: rest.slice(0, limit),
+    next: rest.length > limit ? keyOf(rest[limit - 1]!) : null,
+  };
 }
