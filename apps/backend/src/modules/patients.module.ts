@@ -28,6 +28,6 @@ import { TargetsController } from '../presentation/patients/targets.controller';
     TargetsRepository,
     WorklistRepository,
   ],
-  exports: [TargetsRepository],
+  exports: [OverviewRepository, TargetsRepository],
 })
 export class PatientsModule {}

@@ -62,6 +62,9 @@ export const CHART_HEIGHT = 236;
 /** About how wide a character of an axis label is. */
 export const CHARACTER_WIDTH = 8;
 
+/** Closer than this on average, dots would only thicken the line. */
+export const DOT_SPACING = 9;
+
 const INSET = 16;
 const TIME_AXIS_HEIGHT = 24;
 const TIME_LABEL_WIDTH = 60;
@@ -114,6 +117,26 @@ export function bandBox(
   const top = max === undefined ? plot.top : y(max);
   const bottom = min === undefined ? plot.bottom : y(min);
   return { left, right, top, bottom };
+}
+
+/** The markers within the plot, each with the side on which its label has room, if any. */
+export function placeMarkers(
+  { plot, x }: ChartLayout,
+  markers: readonly ChartMarker[],
+): { at: number; label: string; side: 'after' | 'before' | null }[] {
+  const shown = markers
+    .map(({ at, label }) => ({ at: x(at), label }))
+    .filter(({ at }) => at >= plot.left && at <= plot.right)
+    .sort((a, b) => a.at - b.at);
+
+  let takenUpTo = plot.left;
+  return shown.map(({ at, label }, index) => {
+    const room = label.length * CHARACTER_WIDTH + 4;
+    const fitsAfter = at + room <= (shown[index + 1]?.at ?? plot.right);
+    const fitsBefore = at - room >= takenUpTo;
+    takenUpTo = fitsAfter ? at + room : at;
+    return { at, label, side: fitsAfter ? 'after' : fitsBefore ? 'before' : null };
+  });
 }
 
 export function timeTickLabel(layout: ChartLayout, at: number, format: PlainFormat): string {

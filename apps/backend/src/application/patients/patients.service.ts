@@ -1,12 +1,8 @@
 import {
   ApiError,
-  criticalFirst,
   DAY_MS,
-  medicationStatusOn,
   toInstant,
   VITAL_TYPES,
-  type Day,
-  type Medication,
   type PatientOverview,
   type Worklist,
 } from '@glomera/shared';
@@ -14,6 +10,7 @@ import { Injectable } from '@nestjs/common';
 import type { Caller } from '../../domain/access';
 import { Clock } from '../../domain/clock';
 import type { JsonText } from '../../domain/json-text';
+import { inOrderOfConcern } from '../../domain/patients/medication-order';
 import { summariseTacrolimus } from '../../domain/patients/tacrolimus-summary';
 import { OverviewRepository } from '../../infrastructure/patients/overview.repository';
 import { TargetsRepository } from '../../infrastructure/patients/targets.repository';
@@ -28,15 +25,6 @@ import { Assessor } from './assessor';
 const RECENT_VITALS_MS = 30 * DAY_MS;
 const EGFR_CHART_MS = 365 * DAY_MS;
 const NO_DOSES = { taken: 0, missed: 0, skipped: 0 };
-
-/** Ended ones go last. Of the others, critical ones lead, and paused ones lead their like. */
-function inOrderOfConcern(medications: Medication[], today: Day): Medication[] {
-  const rank = (medication: Medication): number => {
-    const status = medicationStatusOn(medication, today);
-    return status === 'ended' ? 4 : (medication.critical ? 0 : 2) + Number(status === 'active');
-  };
-  return medications.sort((one, other) => rank(one) - rank(other) || criticalFirst(one, other));
-}
 
 @Injectable()
 export class PatientsService {

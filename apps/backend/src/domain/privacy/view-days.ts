@@ -1,5 +1,11 @@
-import { localDay, type AuditArea, type ViewDay, type Viewer } from '@glomera/shared';
-import { groupBy, type Group } from '../group-by';
+import {
+  groupBy,
+  localDay,
+  type AuditArea,
+  type Group,
+  type ViewDay,
+  type Viewer,
+} from '@glomera/shared';
 
 /** A run of one doctor's reads of one area, within one day. */
 export interface Reads extends Omit<Viewer, 'areas'> {

@@ -1,7 +1,6 @@
-import type { LabResult } from '@glomera/shared';
+import { labTrend, type LabResult } from '@glomera/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { labTrend } from '../../domain/lab-trends';
 import { useLocale } from '../../i18n/locale';
 import { Chart } from '../../ui/chart/chart';
 import { Segmented } from '../../ui/segmented';

@@ -1,5 +1,6 @@
 import {
   doseText,
+  labTrend,
   targetBands,
   targetOn,
   targetText,
@@ -9,7 +10,6 @@ import {
 } from '@glomera/shared';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { labTrend } from '../../domain/lab-trends';
 import { useLocale } from '../../i18n/locale';
 import { useFormat } from '../../i18n/use-format';
 import { Chart } from '../../ui/chart/chart';

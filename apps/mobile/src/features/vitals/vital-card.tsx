@@ -1,7 +1,6 @@
-import type { Vital, VitalType } from '@glomera/shared';
+import { vitalTrend, type Vital, type VitalType } from '@glomera/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { vitalTrend } from '../../domain/vital-trends';
 import { useFormat } from '../../i18n/use-format';
 import { Chart } from '../../ui/chart/chart';
 import { Segmented } from '../../ui/segmented';

@@ -1,6 +1,7 @@
 import {
   localTime,
   vitalText,
+  vitalTrend,
   type RecordData,
   type Unit,
   type Vital,
@@ -12,7 +13,6 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usualUnit } from '../../domain/usual-units';
 import { vitalFormSchema, type VitalFields } from '../../domain/vital-form';
-import { vitalTrend } from '../../domain/vital-trends';
 import { useLocale } from '../../i18n/locale';
 import { useFormat } from '../../i18n/use-format';
 import { useAccount, usePorts, useUser } from '../../session/app-context';

@@ -2,6 +2,7 @@ import {
   bandBox,
   CHARACTER_WIDTH,
   clamp,
+  placeMarkers,
   timeTickLabel,
   type ChartLayout,
   type ChartMarker,
@@ -84,39 +85,27 @@ export function Axes({ layout, ruled }: Props & { ruled: boolean }): ReactNode {
 }
 
 export function Markers(props: Props & { markers: readonly ChartMarker[] }): ReactNode {
-  const { plot, x } = props.layout;
+  const { plot } = props.layout;
   const colors = useColors();
-  const shown = props.markers
-    .map(({ at, label }) => ({ at: x(at), label }))
-    .filter(({ at }) => at >= plot.left && at <= plot.right)
-    .sort((a, b) => a.at - b.at);
-
-  let takenUpTo = plot.left;
-  return shown.map(({ at, label }, index) => {
-    const room = label.length * CHARACTER_WIDTH + 4;
-    const fitsAfter = at + room <= (shown[index + 1]?.at ?? plot.right);
-    const fitsBefore = at - room >= takenUpTo;
-    takenUpTo = fitsAfter ? at + room : at;
-    return (
-      <Fragment key={index}>
-        <Line
-          x1={at}
-          x2={at}
-          y1={plot.top}
-          y2={plot.bottom}
-          stroke={colors.outline}
-          strokeDasharray="3 4"
-        />
-        {(fitsAfter || fitsBefore) && (
-          <Label
-            x={at + (fitsAfter ? 4 : -4)}
-            y={plot.bottom - 6}
-            textAnchor={fitsAfter ? 'start' : 'end'}
-          >
-            {label}
-          </Label>
-        )}
-      </Fragment>
-    );
-  });
+  return placeMarkers(props.layout, props.markers).map(({ at, label, side }, index) => (
+    <Fragment key={index}>
+      <Line
+        x1={at}
+        x2={at}
+        y1={plot.top}
+        y2={plot.bottom}
+        stroke={colors.outline}
+        strokeDasharray="3 4"
+      />
+      {side && (
+        <Label
+          x={at + (side === 'after' ? 4 : -4)}
+          y={plot.bottom - 6}
+          textAnchor={side === 'after' ? 'start' : 'end'}
+        >
+          {label}
+        </Label>
+      )}
+    </Fragment>
+  ));
 }

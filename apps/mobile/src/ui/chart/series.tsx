@@ -1,11 +1,9 @@
-import { linePath, type ChartLayout, type ChartPoint } from '@glomera/shared';
+import { DOT_SPACING, linePath, type ChartLayout, type ChartPoint } from '@glomera/shared';
 import { memo, type ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { useColors } from '../theme/theme';
 
 const COLORS = { value: 'ink', second: 'outline' } as const;
-/** Closer than this on average, dots would only thicken the line. */
-const DOT_SPACING = 9;
 
 interface Props {
   layout: ChartLayout;

@@ -1,11 +1,8 @@
-import {
-  convertUnit,
-  readingText,
-  type Day,
-  type LabResult,
-  type Locale,
-  type Unit,
-} from '@glomera/shared';
+import type { Locale } from '../api/profile';
+import { convertUnit, type Unit } from '../clinical/measures';
+import type { LabResult } from '../records/kinds';
+import type { Day } from '../time/days';
+import { readingText } from './lab-text';
 
 export interface LabPoint {
   at: Day;

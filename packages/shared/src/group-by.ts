@@ -1,6 +1,6 @@
 export type Group<T> = [T, ...T[]];
 
-/** Groups keep the order of their items. Node 20 has no `Map.groupBy`. */
+/** Groups keep the order of their items. Hermes and Node 20 have no `Map.groupBy`. */
 export function groupBy<T, Key>(items: Iterable<T>, keyOf: (item: T) => Key): Map<Key, Group<T>> {
   const groups = new Map<Key, Group<T>>();
   for (const item of items) {

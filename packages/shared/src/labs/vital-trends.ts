@@ -1,11 +1,7 @@
-import {
-  convertUnit,
-  vitalQuantities,
-  type Instant,
-  type Unit,
-  type Vital,
-  type VitalType,
-} from '@glomera/shared';
+import { convertUnit, type Unit } from '../clinical/measures';
+import type { Vital } from '../records/kinds';
+import { vitalQuantities, type VitalType } from '../records/vital';
+import type { Instant } from '../time/clock';
 
 /** One kind of reading over time, oldest first, all in the unit of the newest. */
 export function vitalTrend(

@@ -1,0 +1,10 @@
+import { criticalFirst, medicationStatusOn, type Day, type Medication } from '@glomera/shared';
+
+/** Ended ones go last. Of the others, critical ones lead, and paused ones lead their like. */
+export function inOrderOfConcern(medications: Medication[], today: Day): Medication[] {
+  const rank = (medication: Medication): number => {
+    const status = medicationStatusOn(medication, today);
+    return status === 'ended' ? 4 : (medication.critical ? 0 : 2) + Number(status === 'active');
+  };
+  return medications.sort((one, other) => rank(one) - rank(other) || criticalFirst(one, other));
+}
