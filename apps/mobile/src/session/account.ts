@@ -1,5 +1,6 @@
 import { startChat } from '../features/chat/start-chat';
 import { startFiles, wipeFiles } from '../features/files/start-files';
+import { startPatients } from '../features/patients/start-patients';
 import { startAppLock, type AppLock } from '../features/privacy/lock/app-lock';
 import { startReminders, type DoseServices } from '../features/reminders/start-reminders';
 import type { Ports } from '../platform/ports';
@@ -27,6 +28,7 @@ export function createAccountKeeper(ports: Ports): AccountKeeper<Account> {
         files: startFiles(core, ports),
         lock: await startAppLock(core, ports),
       };
+      await startPatients(account, ports);
       stayCurrent(core, ports.device, source.http);
       return account;
     },

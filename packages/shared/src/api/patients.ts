@@ -17,6 +17,7 @@ const patientSummarySchema = z.object({
   patientId: idSchema,
   linkId: idSchema,
   displayName: z.string(),
+  timeZone: z.string(),
   /** The patient's own day. */
   today: daySchema,
   /** Null if the patient needs no attention. */
@@ -55,7 +56,6 @@ const overviewSchema = patientSummarySchema.extend({
     email: true,
     birthDate: true,
     sex: true,
-    timeZone: true,
     organ: true,
     transplantDate: true,
     allergies: true,

@@ -50,13 +50,13 @@ export class PatientsService {
     if (!found) throw new ApiError('not_linked');
 
     const { summary, ...standing } = found;
-    const { today } = summary;
+    const { today, timeZone } = summary;
     const now = this.clock.now();
     const chartEnd = Date.parse(summary.egfr?.sampleDate ?? today);
     const [egfrResults, medications, counts, vitals, labs, targets] = await Promise.all([
       this.records.window(scope, 'egfr', { from: toInstant(chartEnd - EGFR_CHART_MS) }),
       this.records.window(scope, 'medication'),
-      this.overviews.doseCounts(scope, { now, today, timeZone: standing.profile.timeZone }),
+      this.overviews.doseCounts(scope, { now, today, timeZone }),
       this.records.window(scope, 'vital', { from: toInstant(now - RECENT_VITALS_MS) }),
       this.records.window(scope, 'lab'),
       this.targets.list(scope),

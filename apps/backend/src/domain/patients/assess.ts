@@ -96,7 +96,7 @@ function latestFigures(
 /** Runs every rule over a patient's record as it stands. Running it again changes nothing. */
 export function assess(subject: Subject, facts: Facts, time: PatientTime): Assessment {
   const { patientId, linkId, doctorId, displayName, transplantDate } = subject;
-  const { now, today } = time;
+  const { now, today, timeZone } = time;
   const before = subject.memory ?? NO_MEMORY;
   const context = { ...time, transplantDate, targets: facts.targets };
   const criticalDrugs = trackCriticalDrugs(before.criticalDrugs, facts, time);
@@ -126,6 +126,7 @@ export function assess(subject: Subject, facts: Facts, time: PatientTime): Asses
     patientId,
     linkId,
     displayName,
+    timeZone,
     today,
     level,
     concerns,

@@ -22,7 +22,7 @@ const STANDING = {
   name: 'patient_standing',
   text: `
     select summary, memory->'flags' as flags, last_sync_at as "lastSyncAt", json_build_object(
-      'email', email, 'birthDate', birth_date, 'sex', sex, 'timeZone', time_zone, 'organ', organ,
+      'email', email, 'birthDate', birth_date, 'sex', sex, 'organ', organ,
       'transplantDate', transplant_date, 'allergies', allergies) as profile
     from doctor_links link
     join assessments on link_id = link.id

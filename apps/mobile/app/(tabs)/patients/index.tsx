@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../src/ui/screen/screen';
-
-export default function Tab(): ReactNode {
-  return <Screen title={useTranslation().t('account.tabs.patients')}>{null}</Screen>;
-}
+export { PatientListScreen as default } from '../../../src/features/patients/patient-list-screen';

@@ -1,1 +1,20 @@
-export const patients = {};
+export const patients = {
+  linked_one: '{{count}} linked',
+  linked_other: '{{count}} linked',
+  waiting_one: '{{count}} request',
+  waiting_other: '{{count}} requests',
+  search: 'Search by name',
+  sections: {
+    attention: 'Need attention',
+    waiting: 'Waiting to link',
+    others: 'Everyone else',
+    all: 'All patients',
+  },
+  more_one: 'and {{count}} more flag',
+  more_other: 'and {{count}} more flags',
+  noMark: 'No marks yet',
+  empty: 'No patients yet',
+  emptyHint: 'Generate an invite code and give it to your patient. Their request appears here.',
+  noMatch: 'Nobody by that name',
+  noMatchHint: 'Check the spelling, or type only a part of the name.',
+};

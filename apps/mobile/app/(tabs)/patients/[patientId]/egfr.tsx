@@ -1,0 +1,1 @@
+export { PatientEgfrRoute as default } from '../../../../src/features/overview/patient-egfr-screen';

@@ -1,0 +1,1 @@
+export { ReviewedFlagsRoute as default } from '../../../../src/features/flags/reviewed-flags-screen';

@@ -1,0 +1,1 @@
+export { OverviewRoute as default } from '../../../../src/features/overview/overview-screen';

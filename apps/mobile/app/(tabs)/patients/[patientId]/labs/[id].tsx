@@ -1,0 +1,1 @@
+export { PatientLabRoute as default } from '../../../../../src/features/overview/patient-lab-screen';

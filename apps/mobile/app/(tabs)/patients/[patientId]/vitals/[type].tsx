@@ -1,0 +1,1 @@
+export { PatientVitalRoute as default } from '../../../../../src/features/overview/patient-vital-screen';

@@ -1,0 +1,83 @@
+import {
+  isDoseChangeApplied,
+  medicationStatusOn,
+  newestDoseOrders,
+  totalDoses,
+  type Medication,
+  type PeriodCounts,
+} from '@glomera/shared';
+import Pill from 'lucide-react-native/icons/pill';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../session/app-context';
+import { Badge } from '../../ui/badge';
+import { FilterChips } from '../../ui/chips';
+import { EmptyState } from '../../ui/empty-state';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { useInstructions } from '../instructions/use-instructions';
+import { MedicationRow } from '../meds/medication-row';
+import type { PatientProps } from './routed-patient';
+
+const PERIODS = [7, 30, 90] as const;
+const GROUPS = ['critical', 'other', 'ended'] as const;
+
+export function MedsPart({ patient }: PatientProps): ReactNode {
+  const { patientId, linkId, medications, today } = patient;
+  const { t } = useTranslation();
+  const { chat } = useAccount();
+  const [days, setDays] = useState<keyof PeriodCounts>(30);
+  useEffect(() => void chat.fetcher.instructions(patientId), [chat, patientId]);
+  const orders = newestDoseOrders(
+    (useInstructions(linkId).data ?? []).map(({ instruction }) => instruction),
+  );
+  if (medications.length === 0)
+    return (
+      <EmptyState
+        icon={Pill}
+        title={t('overview.meds.empty')}
+        message={t('overview.meds.emptyHint')}
+      />
+    );
+
+  const groupOf = (medication: Medication): (typeof GROUPS)[number] => {
+    if (medicationStatusOn(medication, today) === 'ended') return 'ended';
+    return medication.critical ? 'critical' : 'other';
+  };
+
+  function row({ medication, counts }: (typeof medications)[number]): ReactNode {
+    const order = orders.find(({ doseChange }) => doseChange.medicationId === medication.id);
+    return (
+      <MedicationRow key={medication.id} {...{ medication, today, days }} counts={counts[days]}>
+        {totalDoses(counts[days]) > 0 && (
+          <Text variant="detail">{t('overview.meds.counts', counts[days])}</Text>
+        )}
+        {!!medication.notes && <Text variant="detail">{medication.notes}</Text>}
+        {order && !isDoseChangeApplied(order, medication, today) && (
+          <Badge tone="watch" label={t(`overview.meds.order.${order.status}`)} />
+        )}
+      </MedicationRow>
+    );
+  }
+
+  return (
+    <>
+      <FilterChips
+        label={t('common.range.label')}
+        options={PERIODS.map((count) => ({ value: count, label: t('common.days', { count }) }))}
+        value={days}
+        onChange={setDays}
+      />
+      {GROUPS.map((group) => {
+        const members = medications.filter(({ medication }) => groupOf(medication) === group);
+        return (
+          members.length > 0 && (
+            <Section key={group} title={t(`overview.meds.${group}`)} count={members.length}>
+              {members.map(row)}
+            </Section>
+          )
+        );
+      })}
+    </>
+  );
+}
