@@ -31,6 +31,23 @@ const WORDS = {
   },
 };
 
+const FORMS = new Map([
+  ['tablet', { en: 'Tablet', ru: 'Таблетки' }],
+  ['capsule', { en: 'Capsule', ru: 'Капсулы' }],
+  ['liquid', { en: 'Liquid', ru: 'Раствор' }],
+  ['injection', { en: 'Injection', ru: 'Инъекции' }],
+  ['drops', { en: 'Drops', ru: 'Капли' }],
+  ['powder', { en: 'Powder', ru: 'Порошок' }],
+  ['other', { en: 'Other form', ru: 'Другая форма' }],
+]);
+
+/** The forms that the editor offers. Any other is shown as it was written. */
+export const MEDICATION_FORMS = [...FORMS.keys()];
+
+export function medicationFormText(form: string, locale: Locale): string {
+  return FORMS.get(form)?.[locale] ?? form;
+}
+
 export function doseUnitText(unit: string, locale: Locale): string {
   return (locale === 'ru' && RUSSIAN_UNITS.get(unit)) || unit;
 }
@@ -43,14 +60,18 @@ export function doseText(amounts: number | number[], unit: string, locale: Local
   return `${numbers}\u00a0${doseUnitText(unit, locale)}`;
 }
 
+/** `Mon, Wed, Fri` or `every other day`. Null for every day. */
+export function doseDaysText(regimen: Prescription, locale: Locale): string | null {
+  const { weekdays, every } = WORDS[locale];
+  if (regimen.scheduleType === 'times') return null;
+  if (regimen.scheduleType === 'interval') return every(regimen.intervalDays ?? 1);
+  return weekdays.filter((_, index) => regimen.weekdays.includes(index + 1)).join(', ');
+}
+
 /** `08:00, 20:00`, after the days if it is not every day. */
 export function scheduleText(regimen: Prescription, locale: Locale): string {
-  const { weekdays, every } = WORDS[locale];
-  const times = [...regimen.times].sort().join(', ');
-  if (regimen.scheduleType === 'times') return times;
-  if (regimen.scheduleType === 'interval') return `${every(regimen.intervalDays ?? 1)} · ${times}`;
-  const chosen = weekdays.filter((_, index) => regimen.weekdays.includes(index + 1));
-  return `${chosen.join(', ')} · ${times}`;
+  const [days, times] = [doseDaysText(regimen, locale), [...regimen.times].sort().join(', ')];
+  return days ? `${days} · ${times}` : times;
 }
 
 /** `480 mg · Mon, Wed, Fri · 13:00`, with the amounts in force on `day`. */

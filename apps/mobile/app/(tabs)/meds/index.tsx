@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../src/ui/screen/screen';
-
-export default function Tab(): ReactNode {
-  return <Screen title={useTranslation().t('account.tabs.meds')}>{null}</Screen>;
-}
+export { MedsScreen as default } from '../../../src/features/meds/meds-screen';

@@ -6,11 +6,11 @@ import {
   isAnswerableAt,
   MINUTE_MS,
   MISSED_AFTER_MS,
+  groupBy,
   type DoseEvent,
   type Instant,
   type Medication,
 } from '@glomera/shared';
-import { groupBy } from '../group-by';
 import { usualTimeOf } from './lab-hold';
 
 const ASK_IF_EARLIER_THAN_MS = 2 * HOUR_MS;

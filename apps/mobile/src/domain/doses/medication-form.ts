@@ -5,90 +5,19 @@ import {
   doseAmountSchema,
   findDrug,
   medicationSchema,
-  orderedDoses,
   problemErrorMap,
   regimenSchema,
+  TACROLIMUS,
   toInstant,
   typedAmount,
   typedDay,
   typedDecimal,
   typedTime,
-  type Day,
-  type DoseChange,
   type Prescription,
 } from '@glomera/shared';
 import { z } from 'zod';
+import type { EditedMedication, MedicationFields } from './medication-fields';
 import { slotKeysFor } from './slot-keys';
-
-/** The editor's fields, with numbers, dates and times as typed. */
-export interface MedicationFields extends Pick<
-  Prescription,
-  'name' | 'substance' | 'form' | 'critical' | 'doseUnit' | 'scheduleType' | 'weekdays'
-> {
-  doseAmount: string;
-  amountsDiffer: boolean;
-  times: { time: string; amount: string }[];
-  intervalDays: string;
-  startDate: string;
-  endDate: string;
-  /** Unless `amountsDiffer`, the first amount stands for all. */
-  steps: { from: string; amounts: string[] }[];
-  notes: string;
-}
-
-export type EditedMedication = Prescription & { notes: string | null };
-type Spell = (value: number | null) => string;
-
-const differ = (amounts: number[]): boolean => new Set(amounts).size > 1;
-
-export function blankFields(today: Day): MedicationFields {
-  return {
-    name: '',
-    substance: null,
-    form: 'tablet',
-    critical: false,
-    doseAmount: '',
-    doseUnit: 'mg',
-    amountsDiffer: false,
-    scheduleType: 'times',
-    times: [{ time: '08:00', amount: '' }],
-    weekdays: [],
-    intervalDays: '',
-    startDate: today,
-    endDate: '',
-    steps: [],
-    notes: '',
-  };
-}
-
-/** Taper steps that have begun are folded in, so the dose shown and edited is today's. */
-export function fieldsOf(
-  medication: EditedMedication,
-  today: Day,
-  spell: Spell,
-  order?: DoseChange,
-): MedicationFields {
-  const { name, substance, form, critical, scheduleType, weekdays, startDate } = medication;
-  const current = amountsOn(medication, today);
-  const doses = order ? orderedDoses(order) : current;
-  const timed = doses.length === current.length ? current : doses;
-  const amounts = doses.map(({ amount }) => amount);
-  const steps = medication.steps.filter(({ from }) => from > today);
-  return {
-    ...{ name, substance, form, critical, scheduleType, weekdays, startDate },
-    doseAmount: spell(amounts[0] ?? null),
-    doseUnit: (order ?? medication).doseUnit,
-    amountsDiffer: differ(amounts) || steps.some((step) => differ(step.amounts)),
-    times: timed.map(({ time }, index) => ({ time, amount: spell(amounts[index] ?? null) })),
-    intervalDays: spell(medication.intervalDays),
-    endDate: medication.endDate ?? '',
-    steps: steps.map(({ from }) => ({
-      from,
-      amounts: amountsOn(medication, from).map(({ amount }) => spell(amount)),
-    })),
-    notes: medication.notes ?? '',
-  };
-}
 
 const amountField = typedAmount.pipe(doseAmountSchema);
 const dayField = typedDay.pipe(daySchema);
@@ -109,7 +38,8 @@ function readFields(fields: MedicationFields, context: z.RefinementCtx): object 
     ...fields,
     status: 'active',
     regimenUpdatedAt: toInstant(0),
-    substance: findDrug(fields.name)?.substance ?? fields.substance,
+    substance: findDrug(fields.name)?.substance ?? (fields.isTacrolimus ? TACROLIMUS : null),
+    notes: fields.notes.trim() || null,
     doseAmount: 1,
     times: times.map(({ time }, index) => read(typedTime, time, `times.${index}.time`, time)),
     slots: times.map((row, index) => ({

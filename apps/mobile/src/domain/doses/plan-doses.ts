@@ -5,6 +5,7 @@ import {
   regimenStartOf,
   TACROLIMUS,
   toInstant,
+  groupBy,
   type DoseEvent,
   type Instant,
   type LabDay,
@@ -12,7 +13,6 @@ import {
   type RecordData,
 } from '@glomera/shared';
 import { dequal } from 'dequal/lite';
-import { groupBy } from '../group-by';
 import { morningDoseOf, testOn, timingAround, timingOfPastDose, usualTimeOf } from './lab-hold';
 import { daysAround, PLANNED_AHEAD_MS, timetable, type TimedDose } from './timetable';
 

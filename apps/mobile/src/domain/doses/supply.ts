@@ -25,9 +25,18 @@ export function hasSupply(medication: Medication): medication is SuppliedMedicat
   return medication.supply !== null;
 }
 
+const amountsOf = (doses: DoseEvent[]): number[] => doses.map((dose) => dose.doseAmount);
+
 // Sums of tenths drift in floating point, and the last dose must still fit.
 const less = (amount: number, used: number[]): number =>
   Number(used.reduce((rest, each) => rest - each, amount).toFixed(6));
+
+export function supplyLeft({ supply }: SuppliedMedication, doses: DoseEvent[]): number {
+  const taken = doses.filter(
+    ({ status, actedAt }) => status === 'taken' && (actedAt ?? '') >= supply.countedAt,
+  );
+  return Math.max(0, less(supply.amount, amountsOf(taken)));
+}
 
 /** `doses` are the medication's own, from around the count through today. */
 export function forecastSupply(
@@ -36,23 +45,17 @@ export function forecastSupply(
   today: Day,
   now: number,
 ): SupplyForecast {
-  const { amount, countedAt } = medication.supply;
-  const amountsOf = (wanted: (dose: DoseEvent) => boolean): number[] =>
-    doses.filter(wanted).map((dose) => dose.doseAmount);
-  const taken = amountsOf((dose) => dose.status === 'taken' && (dose.actedAt ?? '') >= countedAt);
-  const left = Math.max(0, less(amount, taken));
+  const left = supplyLeft(medication, doses);
+  const stillDue = doses.filter(
+    (dose) => dose.day <= today && doseStatusAt(dose, now) === 'pending',
+  );
 
   let day = today;
-  let rest = less(
-    left,
-    amountsOf((dose) => dose.day <= today && doseStatusAt(dose, now) === 'pending'),
-  );
+  let rest = less(left, amountsOf(stillDue));
   for (let ahead = 0; rest >= 0 && ahead < FORECAST_DAYS; ahead += 1) {
     day = addDays(day, 1);
-    rest = less(
-      rest,
-      dosesOn(medication, day).map((dose) => dose.amount),
-    );
+    const needed = dosesOn(medication, day).map(({ amount }) => amount);
+    rest = less(rest, needed);
   }
   if (rest >= 0) return { left, runsOutOn: null, isLow: false };
   return { left, runsOutOn: day, isLow: daysBetween(today, day) <= WARNING_DAYS };

@@ -8,6 +8,7 @@ import { useUser } from '../../session/app-context';
 import { useNow } from '../../ui/clock';
 import { Screen } from '../../ui/screen/screen';
 import { ChatNewsCard } from '../chat/chat-news-card';
+import { HomeDoses } from '../doses/home-doses';
 import { LatestEgfrCard } from '../egfr/latest-egfr-card';
 import { WellbeingToday } from '../wellbeing/today-card';
 
@@ -16,6 +17,7 @@ export function HomeScreen(): ReactNode {
   return (
     <GreetingScreen>
       <WellbeingToday />
+      <HomeDoses />
       <ChatNewsCard />
       <LatestEgfrCard />
     </GreetingScreen>

@@ -8,13 +8,16 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useUser } from '../../session/app-context';
+import { useRecord } from '../../session/use-local-query';
 import { useServerQuery } from '../../session/use-server-query';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
+import { useToday } from '../../ui/clock';
 import { haptics } from '../../ui/haptics';
 import { useToast } from '../../ui/overlay/toast';
 import { Text } from '../../ui/text';
 import { useThreads } from '../chat/use-threads';
+import { ApplyOrderButton } from '../meds/unapplied-orders';
 import { useInstructions } from './use-instructions';
 
 interface Props {
@@ -57,7 +60,7 @@ export function InstructionStanding({ instruction }: Props): ReactNode {
       );
     if (!doseChange || isReplaced) return <Status of="acknowledged" />;
     return isPatient ? (
-      <Status of="acknowledged" />
+      <AppliedByMe instruction={instruction} />
     ) : (
       <AppliedByPatient instruction={instruction} />
     );
@@ -86,6 +89,24 @@ function Acknowledge({ instruction }: Props): ReactNode {
       />
       {instruction.type === 'dose_change' && (
         <Text variant="detail">{t('instructions.notAutomatic')}</Text>
+      )}
+    </>
+  );
+}
+
+function AppliedByMe({ instruction }: Props): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const medication = useRecord('medication', instruction.doseChange?.medicationId ?? '').data;
+  if (medication === undefined) return <Status of="acknowledged" />;
+  if (isDoseChangeApplied(instruction, medication, today)) return <Status of="applied" />;
+  return (
+    <>
+      <Status of="notApplied" />
+      {medication ? (
+        <ApplyOrderButton order={instruction} />
+      ) : (
+        <Text variant="detail">{t('meds.gone')}</Text>
       )}
     </>
   );

@@ -15,6 +15,7 @@ import { useLargeText } from '../../ui/use-cramped';
 import { useSignOut } from '../account/use-sign-out';
 import { MyDoctorRow } from '../links/my-doctor-row';
 import { DeleteAccountButton, MyRecordSection, SecuritySection } from '../privacy/privacy-rows';
+import { RemindersRow } from '../reminders/reminders-screen';
 import { HealthRows, PersonalRows, SettingRows } from './profile-rows';
 
 export function ProfileScreen(): ReactNode {
@@ -40,6 +41,7 @@ export function ProfileScreen(): ReactNode {
       {isPatient && <MyRecordSection />}
       <Section title={t('profile.sections.settings')}>
         <RowGroup>
+          {isPatient && <RemindersRow />}
           <SettingRows />
         </RowGroup>
       </Section>

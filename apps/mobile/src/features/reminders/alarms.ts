@@ -23,14 +23,19 @@ export class Alarms {
       if (this.isStopped) return;
       if (id.startsWith(REMINDER_ID_PREFIX) && !wanted.has(id)) await this.notifications.remove(id);
     }
+    const failures: unknown[] = [];
     for (const reminder of upcoming) {
       if (this.isStopped) return;
       const notification = notificationOf(reminder, wording);
       if (reminder.at <= this.clock.now() || dequal(this.armed.get(reminder.id), notification))
         continue;
-      await this.notifications.schedule(notification);
-      this.armed.set(reminder.id, notification);
+      // One that the phone refuses must not cost those after it.
+      await this.notifications.schedule(notification).then(
+        () => this.armed.set(reminder.id, notification),
+        (error) => failures.push(error),
+      );
     }
+    if (failures.length > 0) throw failures[0];
   }
 
   forget(): void {

@@ -12,6 +12,7 @@ import { StripSlot } from '../../ui/screen/strip';
 import { TabBar } from '../../ui/screen/tab-bar';
 import { ChatAlerts } from '../chat/chat-alerts';
 import { useChatNews } from '../chat/use-chat-news';
+import { ReminderPrompts } from '../reminders/reminder-prompts';
 import { SyncStrip } from '../sync/sync-strip';
 import { AccountScope } from './account-scope';
 import { SCREEN_OPTIONS } from './stack-layout';
@@ -39,6 +40,7 @@ export function TabsLayout(): ReactNode {
         <RoleTabs />
       </StripSlot>
       <ChatAlerts />
+      <ReminderPrompts />
     </AccountScope>
   );
 }

@@ -57,17 +57,19 @@ export const doses = {
   },
   zone: {
     title: 'Your phone is in a new time zone',
-    message: 'Your doses still follow {{from}} time. Move them to {{to}} time?',
+    message: 'It is {{here}} here, but {{there}} by your schedule. Move your doses to local time?',
     move: 'Move the schedule',
-    keep: 'Keep {{from}} time',
-    confirmTitle: 'Move your schedule to {{to}} time?',
+    keep: 'Keep it as it is',
+    confirmTitle: 'Move your schedule to local time?',
     confirmMessage:
       'The gap between two doses changes once. Ask your doctor how to shift a critical medication.',
     row: 'Schedule time zone',
+    same: 'The same as on this phone',
   },
   lab: {
     add: 'Planned tacrolimus test',
     addDetail: 'That morning’s dose waits for the blood draw',
+    plan: 'Plan a blood test',
     title: 'Tacrolimus test',
     explanation:
       'The level is measured before the morning dose. On that day Glomera reminds you of the dose once blood has been drawn.',

@@ -7,6 +7,7 @@ import {
   toInstant,
   type Clock,
   type DoseEvent,
+  type Medication,
 } from '@glomera/shared';
 import { dosesAfter, planDoses, type ScheduleState } from '../../domain/doses/plan-doses';
 import { changesToday, followPlan, type RemainingDose } from '../../domain/doses/remaining-today';
@@ -17,8 +18,8 @@ import { readScheduleState, seenDoses, type ScheduleSource } from './schedule-st
 
 const LONGEST_SYNC_WAIT_MS = 3 * SECOND_MS;
 
-export type MedicationDraft = Draft<'medication'>;
-export type ScheduleChange = { id: string; draft: MedicationDraft } | { zone: string };
+type MedicationDraft = Draft<'medication'>;
+type ScheduleChange = { id: string; draft: MedicationDraft } | { zone: string };
 
 /** Keeps the dose events in line with the medications, the zone and the lab days. */
 export class ScheduleKeeper {
@@ -62,16 +63,15 @@ export class ScheduleKeeper {
 
   /** Writes a medication and its doses together. Null deletes it. */
   saveMedication(id: string, draft: MedicationDraft | null): Promise<void> {
-    return this.account.records.edit(async (editor) => {
-      const before = await editor.list('medication');
-      const others = before.filter((each) => each.status === 'active' && each.id !== id);
-      if (draft?.status === 'active' && others.length >= LIMITS.activeMedications)
-        throw new ApiError('too_many_medications');
+    return this.account.records.edit((editor) => this.writeMedication(editor, id, draft));
+  }
 
-      await editor.write([{ kind: 'medication', id, data: draft }]);
-      const state = await this.read(editor);
-      const medications = state.medications.filter((each) => each.id === id);
-      await this.write(editor, { ...state, medications }, (dose) => dose.medicationId === id);
+  /** Changes the copy that is stored at that moment, so it undoes nothing that a sync brought. */
+  changeMedication(id: string, change: (stored: Medication) => MedicationDraft): Promise<void> {
+    return this.account.records.edit(async (editor) => {
+      const stored = await editor.get('medication', id);
+      if (!stored) throw new ApiError('not_found');
+      await this.writeMedication(editor, id, change(stored));
     });
   }
 
@@ -89,6 +89,22 @@ export class ScheduleKeeper {
 
   private read(editor: RecordEditor): ReturnType<typeof readScheduleState> {
     return readScheduleState(this.account, editor, this.clock.now());
+  }
+
+  private async writeMedication(
+    editor: RecordEditor,
+    id: string,
+    draft: MedicationDraft | null,
+  ): Promise<void> {
+    const before = await editor.list('medication');
+    const others = before.filter((each) => each.status === 'active' && each.id !== id);
+    if (draft?.status === 'active' && others.length >= LIMITS.activeMedications)
+      throw new ApiError('too_many_medications');
+
+    await editor.write([{ kind: 'medication', id, data: draft }]);
+    const state = await this.read(editor);
+    const medications = state.medications.filter((each) => each.id === id);
+    await this.write(editor, { ...state, medications }, (dose) => dose.medicationId === id);
   }
 
   private async write(

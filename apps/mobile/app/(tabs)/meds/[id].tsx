@@ -1,0 +1,1 @@
+export { MedicationDetailScreen as default } from '../../../src/features/meds/detail-screen';

@@ -1,0 +1,1 @@
+export { DoseHistoryScreen as default } from '../../../src/features/doses/dose-history-screen';

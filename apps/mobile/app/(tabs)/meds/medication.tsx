@@ -1,0 +1,1 @@
+export { MedicationEditorScreen as default } from '../../../src/features/meds/editor/editor-screen';

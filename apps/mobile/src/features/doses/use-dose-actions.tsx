@@ -1,0 +1,73 @@
+import { doseStatusAt, type DoseEvent } from '@glomera/shared';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isEarlyAt } from '../../domain/doses/dose-groups';
+import { useFormat } from '../../i18n/use-format';
+import { useClock, useToday } from '../../ui/clock';
+import { useConfirm } from '../../ui/overlay/confirm';
+import { criticalWarning } from '../meds/critical-warning';
+import { LateDoseSheet } from './late-dose-sheet';
+import { useSaveAnswer } from './use-doses';
+
+export interface DoseActions {
+  take(doses: DoseEvent[]): Promise<void>;
+  skip(doses: DoseEvent[]): Promise<void>;
+  undo(doses: DoseEvent[]): Promise<void>;
+  /** Render this: it holds the question about a missed dose. */
+  sheet: ReactNode;
+}
+
+/** Take, Skip and Undo, each with whatever must be asked first. */
+export function useDoseActions(): DoseActions {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const clock = useClock();
+  const confirm = useConfirm();
+  const save = useSaveAnswer();
+  const [late, setLate] = useState<[DoseEvent, ...DoseEvent[]] | null>(null);
+
+  async function mayAnswerNow(doses: DoseEvent[], action: 'take' | 'skip'): Promise<boolean> {
+    const early = doses.find((dose) => isEarlyAt(dose, clock.now()));
+    if (!early) return true;
+    return confirm({
+      icon: Clock,
+      tone: 'watch',
+      title: t('doses.early.title'),
+      message: t('doses.early.message', { when: format.instant(early.dueAt, today) }),
+      confirmLabel: t(`doses.early.${action}`),
+    });
+  }
+
+  async function maySkip(doses: DoseEvent[]): Promise<boolean> {
+    if (!doses.some((dose) => dose.critical)) return true;
+    return confirm({
+      ...criticalWarning(t),
+      title: t('doses.skipCritical.title'),
+      confirmLabel: t('doses.skipCritical.confirm'),
+    });
+  }
+
+  return {
+    async take(doses) {
+      const [first, ...rest] = doses;
+      if (first && doseStatusAt({ ...first, status: 'pending' }, clock.now()) === 'missed')
+        setLate([first, ...rest]);
+      else if (await mayAnswerNow(doses, 'take')) await save(doses, { status: 'taken' });
+    },
+    async skip(doses) {
+      if ((await mayAnswerNow(doses, 'skip')) && (await maySkip(doses)))
+        await save(doses, { status: 'skipped' });
+    },
+    undo: (doses) => save(doses, { status: 'pending' }),
+    sheet: late && (
+      <LateDoseSheet
+        names={late.map(({ name }) => name).join(', ')}
+        dueAt={late[0].dueAt}
+        onTaken={(actedAt) => save(late, { status: 'taken', actedAt })}
+        onClose={() => setLate(null)}
+      />
+    ),
+  };
+}

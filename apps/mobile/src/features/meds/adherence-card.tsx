@@ -1,0 +1,50 @@
+import { adherencePercent, adherenceWindow, countDoses, doseEventIdPrefix } from '@glomera/shared';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../i18n/use-format';
+import { useRecords } from '../../session/use-local-query';
+import { Card } from '../../ui/card';
+import { useClock, useNow, useToday } from '../../ui/clock';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Segmented } from '../../ui/segmented';
+import { DASH, Text } from '../../ui/text';
+
+const PERIODS = [7, 30, 90];
+const COUNTED = ['taken', 'missed', 'skipped'] as const;
+
+export function AdherenceCard({ medicationId }: { medicationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [days, setDays] = useState(30);
+  const window = adherenceWindow(days, useToday(), useClock().timeZone);
+  const { data } = useRecords('dose', { ...window, idPrefix: doseEventIdPrefix(medicationId) });
+  const counts = countDoses(data ?? [], useNow());
+  const percent = adherencePercent(counts);
+
+  return (
+    <Card role="group" aria-label={t('meds.adherence')} className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="label">{t('meds.adherence')}</Text>
+        <Text variant="value" color={percent === null ? 'muted' : 'ink'}>
+          {percent === null ? DASH : format.percent(percent)}
+        </Text>
+      </View>
+      <ProgressBar value={percent === null ? null : percent / 100} />
+      <View className="flex-row flex-wrap gap-2">
+        {COUNTED.map((status) => (
+          <View key={status} accessible className="grow">
+            <Text variant="detail">{t(`doses.status.${status}`)}</Text>
+            <Text variant="title">{data ? counts[status] : DASH}</Text>
+          </View>
+        ))}
+      </View>
+      <Segmented
+        label={t('common.range.label')}
+        options={PERIODS.map((count) => ({ value: count, label: t('common.days', { count }) }))}
+        value={days}
+        onChange={setDays}
+      />
+    </Card>
+  );
+}
