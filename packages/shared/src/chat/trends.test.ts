@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { snapshotTrends, trendDoseCounts, trendsSchema } from './trends';
+import { sumDoseCounts } from '../doses/adherence';
+import { snapshotTrends, trendsSchema } from './trends';
 
 const NOW = Date.parse('2027-01-07T12:00:00Z');
 const dose = (day: string, time: string, status: 'pending' | 'taken' | 'skipped') => ({
@@ -32,5 +33,5 @@ it('covers the 90 days up to and including today', () => {
     { day: '2026-10-15', taken: 1, missed: 0, skipped: 0 },
     { day: '2027-01-07', taken: 1, missed: 1, skipped: 1 },
   ]);
-  expect(trendDoseCounts(trends)).toEqual({ taken: 2, missed: 1, skipped: 1 });
+  expect(sumDoseCounts(trends.doses)).toEqual({ taken: 2, missed: 1, skipped: 1 });
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countDoses, totalDoses, type DoseCounts } from '../doses/adherence';
+import { countDoses, totalDoses } from '../doses/adherence';
 import { daySchema } from '../primitives';
 import type { DoseEvent, EgfrResult, WellbeingEntry } from '../records/kinds';
 import { wellbeingLevelSchema } from '../records/wellbeing-entry';
@@ -53,10 +53,4 @@ export function snapshotTrends(sources: TrendSources, today: Day, now: number): 
       .reverse(),
     wellbeing: sources.wellbeing.filter(isInside).map(({ day, level }) => ({ day, level })),
   };
-}
-
-export function trendDoseCounts({ doses }: Trends): DoseCounts {
-  const sum = (status: keyof DoseCounts): number =>
-    doses.reduce((total, week) => total + week[status], 0);
-  return { taken: sum('taken'), missed: sum('missed'), skipped: sum('skipped') };
 }

@@ -28,6 +28,12 @@ export function countDoses(doses: Iterable<DueDose>, now: number): DoseCounts {
   return counts;
 }
 
+export function sumDoseCounts(all: readonly DoseCounts[]): DoseCounts {
+  const sum = (status: keyof DoseCounts): number =>
+    all.reduce((total, counts) => total + counts[status], 0);
+  return { taken: sum('taken'), missed: sum('missed'), skipped: sum('skipped') };
+}
+
 export function totalDoses({ taken, missed, skipped }: DoseCounts): number {
   return taken + missed + skipped;
 }

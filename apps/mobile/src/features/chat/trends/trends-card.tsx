@@ -1,4 +1,4 @@
-import { adherencePercent, trendDoseCounts, type Trends } from '@glomera/shared';
+import { adherencePercent, sumDoseCounts, type Trends } from '@glomera/shared';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +46,7 @@ function TrendLines({ trends }: { trends: Trends }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const series = trendSeries(trends);
-  const percent = adherencePercent(trendDoseCounts(trends));
+  const percent = adherencePercent(sumDoseCounts(trends.doses));
   const [result, mark] = [trends.egfr.at(-1), trends.wellbeing.at(-1)];
   return (
     <>

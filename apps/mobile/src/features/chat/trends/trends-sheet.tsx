@@ -1,4 +1,4 @@
-import { adherencePercent, trendDoseCounts, type Trends } from '@glomera/shared';
+import { adherencePercent, sumDoseCounts, type Trends } from '@glomera/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -50,7 +50,7 @@ export function TrendsSheet({
 function AdherenceCard({ trends }: { trends: Trends }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const counts = trendDoseCounts(trends);
+  const counts = sumDoseCounts(trends.doses);
   const percent = adherencePercent(counts);
   return (
     <Card className="gap-1">
