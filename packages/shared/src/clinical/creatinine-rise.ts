@@ -26,10 +26,11 @@ export function creatinineRise(results: readonly CreatinineResult[]): Creatinine
   const latest = results.at(-1);
   if (!latest) return null;
   const { creatinineMgdl } = latest;
+  const measuredAt = Date.parse(latest.measuredAt);
   const earlier = results
     .slice(0, -1)
     .map((result) => {
-      const ms = Date.parse(latest.measuredAt) - Date.parse(result.measuredAt);
+      const ms = measuredAt - Date.parse(result.measuredAt);
       return { mgdl: result.creatinineMgdl, ms, days: Math.floor(ms / DAY_MS) };
     })
     .filter(({ days }) => days <= BASELINE_DAYS);

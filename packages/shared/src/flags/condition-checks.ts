@@ -4,7 +4,7 @@ import { doseStatusAt } from '../doses/dose-status';
 import { medicationStatusOn } from '../doses/regimen';
 import type { DoseEvent, Medication } from '../records/kinds';
 import { DAY_MS, type Instant } from '../time/clock';
-import { daysBetween, type Day } from '../time/days';
+import { addDays, type Day } from '../time/days';
 import { localDay } from '../time/zones';
 import { watchFor, type Check } from './check';
 import type { FlagKind, FlagReason } from './flag';
@@ -37,12 +37,17 @@ function condition(kind: FlagKind, source: string, day: Day, reason: FlagReason)
 
 /** Counts across all critical drugs. `doses` run oldest first. */
 export function checkDoses(doses: readonly DoseEvent[], now: number): Check[] {
+  const lapsesByDay = new Map<Day, number>();
+  function addLapse(day: Day): number {
+    lapsesByDay.set(day, (lapsesByDay.get(day) ?? 0) + 1);
+    const tooEarly = addDays(day, -LAPSE_WINDOW_DAYS);
+    return [...lapsesByDay].reduce((sum, [on, count]) => (on > tooEarly ? sum + count : sum), 0);
+  }
+
   const critical = doses.filter((dose) => dose.critical);
-  const lapses = critical.filter((dose) => ['missed', 'skipped'].includes(doseStatusAt(dose, now)));
   return critical.map((dose) => {
-    const count = lapses
-      .slice(0, lapses.indexOf(dose) + 1)
-      .filter(({ day }) => daysBetween(day, dose.day) < LAPSE_WINDOW_DAYS).length;
+    const isLapse = ['missed', 'skipped'].includes(doseStatusAt(dose, now));
+    const count = isLapse ? addLapse(dose.day) : 0;
     return {
       kind: 'critical_drug',
       source: dose.id,

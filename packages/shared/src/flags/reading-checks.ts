@@ -6,10 +6,12 @@ import type { Entity, Vital } from '../records/kinds';
 import { tacrolimusLevel } from '../records/lab-result';
 import { canonicalValue } from '../records/vital';
 import type { Instant } from '../time/clock';
-import { addDays, daysBetween, daySortTime, type Day } from '../time/days';
+import { addDays, daySortTime, type Day } from '../time/days';
 import { localTime } from '../time/zones';
 import { FLAG_WINDOW_DAYS, watchFor, type Check } from './check';
 
+/** More than a result a day over all the days that the rule reads. It bounds the work. */
+const MOST_CREATININES_READ = 400;
 const FEVER_CELSIUS = 38;
 const PRESSURE = { highSystolicFrom: 160, lowSystolicUnder: 90, highDiastolicOver: 100 };
 const WEIGHT_GAINS = [
@@ -38,12 +40,15 @@ type Checker<K extends ReadingKind> = (
 const checkCreatinine: Checker<'egfr'> = (results, { today, transplantDate }) => {
   const graftedOn = transplantDate && transplantDate <= today ? transplantDate : '';
   const judgedFrom = addDays(today, -FLAG_WINDOW_DAYS);
-  return results.map(({ id, sampleDate, creatinineMgdl }, index) => {
-    const series = (sampleDate >= judgedFrom ? results.slice(0, index + 1) : [])
-      .filter((result) => result.sampleDate >= graftedOn)
-      // A patient gives a sample's day and not its hour, so two days apart is within 48 hours.
-      .map((result) => ({ ...result, measuredAt: daySortTime(result.sampleDate) }));
-    const rise = creatinineRise(series);
+  const series = results
+    .filter(({ sampleDate }) => sampleDate >= graftedOn)
+    .slice(-MOST_CREATININES_READ)
+    // A patient gives a sample's day and not its hour, so two days apart is within 48 hours.
+    .map((result) => ({ ...result, measuredAt: daySortTime(result.sampleDate) }));
+  const places = new Map(series.map(({ id }, index) => [id, index + 1]));
+  return results.map(({ id, sampleDate, creatinineMgdl }) => {
+    const rise =
+      sampleDate >= judgedFrom ? creatinineRise(series.slice(0, places.get(id) ?? 0)) : null;
     return {
       kind: 'creatinine',
       source: id,
@@ -91,12 +96,16 @@ function judgePressure(systolic: number, diastolic: number): Check['verdict'] {
   });
 }
 
-function judgeWeight(weight: Vital & { type: 'weight' }, earlier: Vital[]): Check['verdict'] {
+/** `lowestKg` has the lowest earlier weight of each day. */
+function judgeWeight(
+  weight: Vital & { type: 'weight' },
+  lowestKg: Map<Day, number>,
+): Check['verdict'] {
   const { value, unit } = weight;
-  const weights = earlier.filter((vital) => vital.type === 'weight');
   for (const { within, days, kg } of WEIGHT_GAINS) {
-    const period = weights.filter(({ day }) => daysBetween(day, weight.day) <= days);
-    const gainKg = canonicalValue(weight) - Math.min(...period.map(canonicalValue));
+    const since = addDays(weight.day, -days);
+    const period = [...lowestKg].flatMap(([day, lowest]) => (day >= since ? lowest : []));
+    const gainKg = canonicalValue(weight) - Math.min(...period);
     if (isAtLeast(gainKg, kg))
       return watchFor({
         rule: 'weight',
@@ -109,8 +118,9 @@ function judgeWeight(weight: Vital & { type: 'weight' }, earlier: Vital[]): Chec
   return null;
 }
 
-const checkVitals: Checker<'vital'> = (vitals) =>
-  vitals.flatMap((vital, index): Check | [] => {
+const checkVitals: Checker<'vital'> = (vitals) => {
+  const lowestKg = new Map<Day, number>();
+  return vitals.flatMap((vital): Check | [] => {
     if (vital.type === 'urineOutput') return [];
     const subject = { source: vital.id, day: vital.day };
     if (vital.type === 'pressure') {
@@ -126,13 +136,15 @@ const checkVitals: Checker<'vital'> = (vitals) =>
     const { value, unit } = vital;
     const observed = { of: 'quantity', value, unit } as const;
     if (vital.type === 'weight') {
-      const verdict = judgeWeight(vital, vitals.slice(0, index));
+      const verdict = judgeWeight(vital, lowestKg);
+      lowestKg.set(vital.day, Math.min(canonicalValue(vital), lowestKg.get(vital.day) ?? Infinity));
       return { ...subject, kind: 'weight', observed, verdict };
     }
     const fever = { level: 'urgent', reason: { rule: 'fever', value, unit } } as const;
     const verdict = isAtLeast(canonicalValue(vital), FEVER_CELSIUS) ? fever : null;
     return { ...subject, kind: 'fever', observed, verdict };
   });
+};
 
 const checkWellbeing: Checker<'wellbeing'> = (entries, { timeZone }) => {
   const unwellDays = new Set(
