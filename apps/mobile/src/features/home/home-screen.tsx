@@ -10,6 +10,7 @@ import { Screen } from '../../ui/screen/screen';
 import { ChatNewsCard } from '../chat/chat-news-card';
 import { HomeDoses } from '../doses/home-doses';
 import { LatestEgfrCard } from '../egfr/latest-egfr-card';
+import { ReadingAdvice } from '../flags/reading-advice';
 import { WellbeingToday } from '../wellbeing/today-card';
 
 /** Each section loads its own data, and draws nothing while it has nothing to say. */
@@ -17,7 +18,9 @@ export function HomeScreen(): ReactNode {
   return (
     <GreetingScreen>
       <WellbeingToday />
+      <ReadingAdvice kinds={['wellbeing']} />
       <HomeDoses />
+      <ReadingAdvice kinds={['egfr', 'lab', 'vital']} />
       <ChatNewsCard />
       <LatestEgfrCard />
     </GreetingScreen>

@@ -79,7 +79,6 @@ export const flags = {
   advice: {
     urgent: 'Please contact your doctor today',
     watch: 'Please tell your doctor about this',
-    line: '{{day}}: {{reason}}',
     caution: 'Do not change any dose yourself. If you feel very unwell, call emergency services.',
     dismiss: 'Hide this advice',
   },
