@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../ui/screen/screen';
 import { Segmented } from '../../ui/segmented';
+import { ReadingAdvice } from '../flags/reading-advice';
 import { AddVitalSheet } from '../vitals/add-vital-sheet';
 import { VitalsOverview } from '../vitals/vitals-overview';
 import { AddSheet } from './add-sheet';
@@ -34,7 +35,12 @@ export function LabsScreen(): ReactNode {
       scroll={false}
     >
       <Body
-        top={<Segmented label={t('labs.part')} options={parts} value={part} onChange={setPart} />}
+        top={
+          <>
+            <Segmented label={t('labs.part')} options={parts} value={part} onChange={setPart} />
+            <ReadingAdvice kinds={[part === 'results' ? 'lab' : 'vital']} />
+          </>
+        }
         onAdd={add}
       />
       {sheet === 'results' && <AddSheet onAddVital={addVital} onClose={close} />}
