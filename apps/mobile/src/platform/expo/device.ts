@@ -1,9 +1,10 @@
 import { localeSchema } from '@glomera/shared';
+import { dequal } from 'dequal/lite';
 import { setStringAsync } from 'expo-clipboard';
 import { modelName, osName } from 'expo-device';
 import { openSettings, openURL } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 import type { Device } from '../ports';
 
@@ -22,7 +23,12 @@ export const expoDevice: Device = {
     return () => subscription.remove();
   },
   onNetworkChange(listener) {
-    const subscription = addNetworkStateListener((state) => listener(state.isConnected !== false));
+    let last: NetworkState | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats itself as the signal varies, and calls a kind it does not know disconnected.
+      if (!dequal(state, last)) listener(Boolean(state.isConnected || state.isInternetReachable));
+      last = state;
+    });
     return () => subscription.remove();
   },
   openSettings,
