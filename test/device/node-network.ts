@@ -64,6 +64,13 @@ export class NodeNetwork implements Server {
     return () => void this.interceptors.delete(route);
   }
 
+  interceptOnce(route: Route, interceptor: Interceptor) {
+    const end = this.intercept(route, (send, sent) => {
+      end();
+      return interceptor(send, sent);
+    });
+  }
+
   callsOf(route: Route) {
     return this.requests.filter((sent) => isCallOf(route, sent));
   }
@@ -72,3 +79,8 @@ export class NodeNetwork implements Server {
     this.sockets.forEach((socket) => socket.terminate());
   }
 }
+
+export const loseReply: Interceptor = async (send) => {
+  await (await send()).arrayBuffer();
+  throw new TypeError('Network request failed');
+};

@@ -95,6 +95,7 @@ export async function createNodePhone({ server, clock, timeZone = 'Europe/Moscow
       state.inForeground = inForeground;
       signals.emit('foreground', inForeground);
     },
+    listeners: () => [...signals.all.values()].flat(),
     setNetwork: (connected: boolean) => signals.emit('network', connected),
     moveTo: (zone: string) => void (state.timeZone = zone),
   };

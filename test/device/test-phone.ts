@@ -67,6 +67,23 @@ export class TestPhone {
     if (!(await this.account.sync.run())) throw new Error('The sync failed');
   }
 
+  save({ kind, id, data }) {
+    return this.account.records.save(kind, id, data);
+  }
+
+  read({ kind, id }) {
+    return this.account.records.get(kind, id);
+  }
+
+  /** Every byte that the phone stores outside its keychain, free pages of the database included. */
+  rawStorage() {
+    const { plainStore, files } = this.ports;
+    const entries = [...plainStore.items, ...files.sealed].flat();
+    return Buffer.concat(
+      [this.hardware.sqlite.export(), ...entries].map((part) => Buffer.from(part)),
+    );
+  }
+
   unsent() {
     return countUnsent(this.account.vault);
   }

@@ -9,9 +9,10 @@ import {
 import { isRefusal, type HttpClient } from './http-client';
 
 export interface Credentials {
-  /** Null once the sign-in has expired. */
+  /** Also once they have expired, since only by offering them does a device learn it is revoked. */
   current(): Tokens | null;
-  replace(tokens: Tokens | null): Promise<void>;
+  replace(tokens: Tokens): Promise<void>;
+  markExpired(tokens: Tokens): Promise<void>;
   /** The user signed this device out from another one, or deleted the account. */
   onRevoked(): void;
 }
@@ -51,12 +52,15 @@ export class ApiClient {
     return tokens;
   }
 
-  private async refresh({ refreshToken }: Tokens): Promise<void> {
+  /** The answer counts for nothing if the user has signed in again meanwhile. */
+  private async refresh(used: Tokens): Promise<void> {
+    const body = { refreshToken: used.refreshToken };
     try {
-      const tokens = await this.http.call(authRoutes.refresh, { body: { refreshToken } });
-      await this.credentials.replace(tokens);
+      const tokens = await this.http.call(authRoutes.refresh, { body });
+      if (this.credentials.current() === used) await this.credentials.replace(tokens);
     } catch (error) {
-      if (isRefusal(error, 'session_expired')) await this.credentials.replace(null);
+      if (this.credentials.current() !== used) return;
+      if (isRefusal(error, 'session_expired')) await this.credentials.markExpired(used);
       if (isRefusal(error, 'device_revoked')) this.credentials.onRevoked();
       throw error;
     }

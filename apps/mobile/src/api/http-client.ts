@@ -31,7 +31,8 @@ export function unwrap<T>(envelope: Envelope<T>): T {
 export function readEnvelope<T>(body: string): Envelope<T> | null {
   try {
     const envelope = JSON.parse(body) as Envelope<T>;
-    return 'data' in envelope || envelope.error.code ? envelope : null;
+    const isWhole = envelope.success ? 'data' in envelope : envelope.error.code;
+    return 'success' in envelope && isWhole ? envelope : null;
   } catch {
     return null;
   }

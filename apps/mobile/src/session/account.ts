@@ -6,7 +6,7 @@ import { startReminders, type DoseServices } from '../features/reminders/start-r
 import type { Ports } from '../platform/ports';
 import type { Chat } from '../storage/chat/chat';
 import type { FileService } from '../storage/files/file-service';
-import { openCoreAccount, type CoreAccount } from './core-account';
+import type { CoreAccount } from './core-account';
 import type { AccountKeeper } from './session';
 import { stayCurrent } from './stay-current';
 
@@ -19,8 +19,7 @@ export interface Account extends CoreAccount, DoseServices {
 
 export function createAccountKeeper(ports: Ports): AccountKeeper<Account> {
   return {
-    async open(source) {
-      const core = await openCoreAccount(ports, source);
+    async open(core, http) {
       const account: Account = {
         ...core,
         ...startReminders(core, ports),
@@ -29,7 +28,7 @@ export function createAccountKeeper(ports: Ports): AccountKeeper<Account> {
         lock: await startAppLock(core, ports),
       };
       await startPatients(account, ports);
-      stayCurrent(core, ports.device, source.http);
+      stayCurrent(core, ports.device, http);
       return account;
     },
     async wipe() {

@@ -26,7 +26,7 @@ export interface CoreAccount {
   close(): void;
 }
 
-export interface AccountSource {
+interface AccountSource {
   user: User;
   vault: Vault;
   http: HttpClient;

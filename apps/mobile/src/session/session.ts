@@ -7,10 +7,10 @@ import { Database } from '../storage/database';
 import { storedUser } from '../storage/profile-store';
 import { QUERY_CACHE_KEY } from '../storage/query-cache';
 import { Vault } from '../storage/vault';
-import type { AccountSource, CoreAccount } from './core-account';
+import { openCoreAccount, type CoreAccount } from './core-account';
 
 const ENCRYPTION_KEY = 'encryption-key';
-const TOKENS = 'tokens';
+const SIGN_IN = 'sign-in';
 const SIGN_OUT_WAIT_MS = 3 * SECOND_MS;
 
 export interface SessionState<Account> {
@@ -21,8 +21,14 @@ export interface SessionState<Account> {
   tokens: Tokens | null;
 }
 
+interface SignIn {
+  tokens: Tokens;
+  isExpired?: boolean;
+}
+
 export interface AccountKeeper<Account> {
-  open(source: AccountSource): Promise<Account>;
+  /** Starts the features on top of the core. */
+  open(core: CoreAccount, http: HttpClient): Promise<Account>;
   /** Removes what features keep outside the database, such as files and notifications. */
   wipe(): Promise<void>;
 }
@@ -36,6 +42,7 @@ export class Session<Account extends CoreAccount> {
   }));
   readonly http: HttpClient;
   private readonly turn = new Mutex();
+  private heldSignIn: SignIn | null = null;
   private openedDatabase: Database | null = null;
 
   constructor(
@@ -61,7 +68,8 @@ export class Session<Account extends CoreAccount> {
     return this.turn.runExclusive(async () => {
       const { account } = this.state.getState();
       if (account?.profile.user.getState().id === user.id) {
-        await this.saveTokens(tokens);
+        await this.saveSignIn({ tokens });
+        account.socket.drop();
         account.socket.open();
         void account.sync.run();
         return;
@@ -70,7 +78,7 @@ export class Session<Account extends CoreAccount> {
       const key = await this.ports.cryptography.generateKey();
       await this.ports.secureStore.setItem(ENCRYPTION_KEY, key);
       const vault = await this.openVault(key);
-      await this.saveTokens(tokens);
+      await this.saveSignIn({ tokens });
       await storedUser.set(vault, user);
       await this.openAccount(user, vault);
     });
@@ -93,42 +101,53 @@ export class Session<Account extends CoreAccount> {
 
   private async restore(): Promise<void> {
     // A read that throws is not a missing key, so it ends here with nothing wiped.
-    const [key, tokens] = await Promise.all([
+    const [key, signIn] = await Promise.all([
       this.ports.secureStore.getItem(ENCRYPTION_KEY),
-      this.ports.secureStore.getItem(TOKENS),
+      this.ports.secureStore.getItem(SIGN_IN),
     ]);
     const vault = key ? await this.openVault(key) : null;
     const user = vault && (await storedUser.get(vault));
     // A reinstall can leave a key with no database, and a restored backup the reverse.
     if (!vault || !user) return this.wipe();
-    this.state.setState({ tokens: tokens ? (JSON.parse(tokens) as Tokens) : null });
+    this.hold(signIn ? (JSON.parse(signIn) as SignIn) : null);
     await this.openAccount(user, vault);
   }
 
   private async openAccount(user: User, vault: Vault): Promise<void> {
     // Requests that outlive their account must not use or replace the next account's tokens.
     let isOpen = true;
-    const account = await this.keeper.open({
+    const core = await openCoreAccount(this.ports, {
       user,
       vault,
       http: this.http,
       credentials: {
-        current: () => (isOpen ? this.state.getState().tokens : null),
-        replace: async (tokens) => (isOpen ? this.saveTokens(tokens) : undefined),
+        current: () => (isOpen && this.heldSignIn ? this.heldSignIn.tokens : null),
+        replace: (tokens) => this.saveSignIn({ tokens }),
+        markExpired: (tokens) => this.saveSignIn({ tokens, isExpired: true }),
         onRevoked: () =>
           void this.turn.runExclusive(async () => (isOpen ? this.wipe() : undefined)),
       },
     });
-    account.onClose(() => (isOpen = false));
-    this.state.setState({ account });
+    core.onClose(() => (isOpen = false));
+    try {
+      this.state.setState({ account: await this.keeper.open(core, this.http) });
+    } catch (error) {
+      core.close();
+      throw error;
+    }
   }
 
-  private async saveTokens(tokens: Tokens | null): Promise<void> {
+  private async saveSignIn(signIn: SignIn | null): Promise<void> {
     const { secureStore } = this.ports;
-    await (tokens
-      ? secureStore.setItem(TOKENS, JSON.stringify(tokens))
-      : secureStore.removeItem(TOKENS));
-    this.state.setState({ tokens });
+    await (signIn
+      ? secureStore.setItem(SIGN_IN, JSON.stringify(signIn))
+      : secureStore.removeItem(SIGN_IN));
+    this.hold(signIn);
+  }
+
+  private hold(signIn: SignIn | null): void {
+    this.heldSignIn = signIn;
+    this.state.setState({ tokens: signIn && !signIn.isExpired ? signIn.tokens : null });
   }
 
   private async wipe(): Promise<void> {
@@ -137,7 +156,7 @@ export class Session<Account extends CoreAccount> {
     const { account } = this.state.getState();
     this.state.setState({ account: null });
     account?.close();
-    await this.saveTokens(null);
+    await this.saveSignIn(null);
     await (await this.database()).emptyAllTables();
     await this.ports.plainStore.removeItem(QUERY_CACHE_KEY);
     await this.keeper.wipe();

@@ -13,7 +13,8 @@ export class Database {
     migrations: readonly string[] = MIGRATIONS,
   ): Promise<Database> {
     const database = new Database(connection);
-    await connection.script('PRAGMA journal_mode = WAL');
+    // Ids and sort times are not sealed, so a deleted row is overwritten.
+    await connection.script('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
     const [row] = await connection.query<{ user_version: number }>('PRAGMA user_version');
     for (const [index, script] of migrations.entries()) {
       if (index < (row?.user_version ?? 0)) continue;
@@ -43,12 +44,14 @@ export class Database {
     });
   }
 
-  emptyAllTables(): Promise<void> {
-    return this.transaction(async (sql) => {
+  async emptyAllTables(): Promise<void> {
+    await this.transaction(async (sql) => {
       const tables = await sql.query<{ name: string }>(
         "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
       );
       await sql.script(tables.map(({ name }) => `DELETE FROM ${name}`).join(';'));
     });
+    // The log still holds the pages as they were.
+    await this.exclusive((sql) => sql.script('PRAGMA wal_checkpoint(TRUNCATE)'));
   }
 }
