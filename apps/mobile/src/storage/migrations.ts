@@ -39,5 +39,6 @@ export const MIGRATIONS: readonly string[] = [
     sealed BLOB NOT NULL,
     UNIQUE (lane, key)
   );
+  INSERT INTO sqlite_sequence VALUES ('outbox', 0);
   `,
 ];

@@ -52,6 +52,17 @@ export class Outbox<Payload> {
     transaction.touch(this.queuedTopic);
   }
 
+  /**
+   * Keeps revisions ahead of the clock. A phone that is put back to a backup would otherwise use
+   * old ones again, and the server would drop its new writes as repeats.
+   */
+  async numberFrom(transaction: Transaction, now: number): Promise<void> {
+    await transaction.query(
+      "UPDATE sqlite_sequence SET seq = max(seq, CAST(? AS INTEGER)) WHERE name = 'outbox'",
+      [now],
+    );
+  }
+
   /** The oldest entries that are not refused. */
   waiting(limit: number): Promise<OutboxEntry<Payload>[]> {
     return this.vault.read((sql) =>

@@ -14,8 +14,8 @@ import type { Vault } from './vault';
 
 export const QUERY_CACHE_KEY = 'query-cache';
 
-// Android reads a row of 2 MB at most. Cyrillic takes two bytes, and base64 adds a third.
-const MOST_CHARACTERS_SAVED = 600_000;
+// Android reads a row of 2 MB at most. A character takes up to three bytes, and base64 adds a third.
+const MOST_CHARACTERS_SAVED = 500_000;
 
 export interface QueryCache {
   client: QueryClient;

@@ -84,6 +84,7 @@ export class RecordStore {
       transaction,
       await this.table.seal(changes.map(({ payload }) => payload.record)),
     );
+    await this.outbox.numberFrom(transaction, this.clock.now());
     await this.outbox.queue(transaction, changes);
   }
 }

@@ -2,7 +2,7 @@ import { profileRoutes, syncRoutes, type SyncRecord, type WriteResult } from '@g
 import type { ApiClient } from '../../api/api-client';
 import { isRefusal } from '../../api/http-client';
 import type { OutboxEntry } from '../outbox';
-import type { ProfileStore } from '../profile-store';
+import { patchOf, type ProfileStore } from '../profile-store';
 import type { RecordStore, UnsentRecord } from '../records/record-store';
 import { Setting } from '../setting';
 import type { Transaction, Vault } from '../vault';
@@ -23,17 +23,24 @@ const MOST_OVERRULED_KEPT = 20;
 /** The user's own edits that lost to another device's, until they have seen the notice. */
 export const overruledEdits = new Setting<SyncRecord[]>('overruled', []);
 
-export async function pushProfile({ api, vault, profile }: SyncParts): Promise<void> {
-  const [entry] = await profile.outbox.waiting(1);
-  if (!entry) return;
+export async function pushProfile(parts: SyncParts): Promise<void> {
+  const { api, vault, profile } = parts;
+  const entries = await profile.outbox.waiting(BATCH_RECORDS);
+  if (entries.length === 0) return;
   try {
-    await api.call(profileRoutes.update, { body: entry.payload });
-    await vault.write((transaction) => profile.outbox.clear(transaction, [entry.revision]));
+    await api.call(profileRoutes.update, { body: patchOf(entries) });
+    const revisions = entries.map((entry) => entry.revision);
+    await vault.write((transaction) => profile.outbox.clear(transaction, revisions));
   } catch (error) {
     if (!isRefusal(error, 'invalid_input')) throw error;
-    await vault.write((transaction) =>
-      profile.outbox.refuse(transaction, entry.revision, error.code),
+    const named = entries.filter(({ key }) =>
+      error.failure.fields?.some(({ path }) => path === key),
     );
+    await vault.write(async (transaction) => {
+      for (const { revision } of named.length > 0 ? named : entries)
+        await profile.outbox.refuse(transaction, revision, error.code);
+    });
+    await pushProfile(parts);
   }
 }
 
