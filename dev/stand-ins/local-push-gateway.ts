@@ -32,8 +32,12 @@ export class LocalPushGateway implements PushGateway {
   }
 
   private deliver(frame: ServerFrame): void {
-    if (frame.event !== 'message.new' && frame.event !== 'instruction.new') return;
-    const { senderId, threadId, kind } = frame.data;
+    const { event, data } = frame;
+    if (event !== 'message.new' && event !== 'instruction.new' && event !== 'message.changed')
+      return;
+    const { senderId, threadId, kind } = data;
+    // An amended or withdrawn instruction is news, and an edited message is not.
+    if (event === 'message.changed' && kind !== 'instruction') return;
     if (this.userId && senderId !== this.userId)
       this.listeners.forEach((listener) => listener({ threadId, kind }));
   }

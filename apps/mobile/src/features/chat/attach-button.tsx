@@ -40,7 +40,6 @@ export function AttachButton({ threadId }: { threadId: string }): ReactNode {
           icon={Plus}
           label={t('chat.composer.attach')}
           onPress={() => setSheet('options')}
-          className="bg-card"
         />
       )}
       <Sheet visible={sheet === 'options'} title={t('chat.composer.attach')} onClose={close}>

@@ -20,9 +20,11 @@ export function ChatNewsCard(): ReactNode {
           title: t('instructions.waiting', { count: instructions }),
           detail: messages > 0 ? t('chat.andUnread', { unread }) : undefined,
         };
+  // In the thread, later messages may have pushed an open instruction out of sight.
+  const path = instructions > 0 ? '/chat/instructions' : '/chat';
   return (
     <RowGroup>
-      <Row {...news} onPress={() => router.navigate('/chat')} />
+      <Row {...news} onPress={() => router.navigate(path, { withAnchor: true })} />
     </RowGroup>
   );
 }

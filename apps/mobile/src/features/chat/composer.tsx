@@ -1,6 +1,6 @@
 import { LIMITS } from '@glomera/shared';
 import Send from 'lucide-react-native/icons/send';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../session/app-context';
@@ -8,6 +8,7 @@ import { drafts } from '../../storage/chat/chat-settings';
 import { IconButton } from '../../ui/icon-button';
 import { Input } from '../../ui/input';
 import { useToast } from '../../ui/overlay/toast';
+import { useIsOnTop } from '../../ui/screen/use-is-on-top';
 import { Text } from '../../ui/text';
 import { AttachButton } from './attach-button';
 
@@ -21,14 +22,17 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
   const [text, setText] = useState('');
   const { length } = text.trim();
   const isTooLong = length > LIMITS.messageCharacters;
+  const hasTyped = useRef(false);
+  const isOnTop = useIsOnTop();
 
+  // Read again on each return, since a doctor can have one thread open in two tabs.
   useEffect(() => {
-    drafts
-      .get(vault)
-      .then((all) => setText((typed) => typed || (all[threadId] ?? '')), toast.error);
-  }, [vault, threadId, toast]);
+    hasTyped.current = false;
+    drafts.get(vault).then((all) => hasTyped.current || setText(all[threadId] ?? ''), toast.error);
+  }, [vault, threadId, toast, isOnTop]);
 
   function type(typed: string): void {
+    hasTyped.current = true;
     setText(typed);
     vault.write((transaction) => chat.saveDraft(transaction, threadId, typed)).catch(toast.error);
   }
@@ -46,7 +50,7 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
   }
 
   return (
-    <>
+    <View className="-mx-4 -my-2 gap-2 bg-card px-3 py-2">
       {isTooLong && (
         <Text role="alert" variant="detail" color="urgent">
           {t('chat.composer.tooLong', { max: LIMITS.messageCharacters, length })}
@@ -72,6 +76,6 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
           onPress={send}
         />
       </View>
-    </>
+    </View>
   );
 }

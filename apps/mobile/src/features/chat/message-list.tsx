@@ -1,8 +1,7 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type NativeScrollEvent } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { ThreadWindow } from '../../storage/chat/chat-history';
 import type { ShownMessage } from '../../storage/chat/unsent-changes';
 import { IconButton } from '../../ui/icon-button';
@@ -12,20 +11,12 @@ import { List } from '../../ui/screen/list';
 import { MessageMenu } from './message-menu';
 import { MessageRow } from './message-row';
 import { EmptyThread, ThreadStart } from './thread-start';
-import { useMarkRead } from './use-mark-read';
-import { useThreadWindow } from './use-thread-window';
+import { useFollowEnd } from './use-follow-end';
+import { useReading } from './use-reading';
+import { useThreadWindow, type Paging } from './use-thread-window';
 
-const NEAR_END = 0.25;
-const FOLLOW_THE_END = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: NEAR_END,
-  animateAutoScrollToBottom: false,
-};
+const FROM_THE_END = { startRenderingFromBottom: true };
 const CONTENT = { ...GUTTERS, paddingBottom: 0 };
-
-function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
-  return contentSize.height - contentOffset.y <= layoutMeasurement.height * (1 + NEAR_END);
-}
 
 export function MessageList({ threadId }: { threadId: string }): ReactNode {
   const { query, ...paging } = useThreadWindow(threadId);
@@ -44,24 +35,21 @@ export function MessageList({ threadId }: { threadId: string }): ReactNode {
   );
 }
 
-function Messages(props: ThreadWindow & { hasOlder: boolean; showOlder: () => void }): ReactNode {
-  const { thread, messages, hasOlder, showOlder } = props;
+function Messages({ thread, messages, ...paging }: ThreadWindow & Paging): ReactNode {
   const { t } = useTranslation();
-  const list = useRef<FlashListRef<ShownMessage>>(null);
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const { isAtEnd, toEnd, listProps } = useFollowEnd<ShownMessage>();
   const [chosen, setChosen] = useState<ShownMessage | null>(null);
-  useMarkRead(thread, isAtEnd);
+  const firstNewId = useReading({ thread, messages }, isAtEnd && !paging.lacksRows);
 
-  const last = messages.at(-1);
-  const justWritten = last?.unsent?.key;
+  const justWritten = messages.at(-1)?.unsent?.key;
   useEffect(() => {
-    if (justWritten) list.current?.scrollToEnd({ animated: false });
-  }, [justWritten]);
+    if (justWritten) toEnd();
+  }, [justWritten, toEnd]);
 
   return (
     <>
       <List
-        ref={list}
+        {...listProps}
         data={messages}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
@@ -69,16 +57,16 @@ function Messages(props: ThreadWindow & { hasOlder: boolean; showOlder: () => vo
           <MessageRow
             message={message}
             previousAt={messages[index - 1]?.sentAt}
+            startsNews={message.id === firstNewId}
             onMenu={setChosen}
           />
         )}
-        header={<ThreadStart hasOlder={hasOlder} />}
+        header={<ThreadStart hasOlder={paging.hasOlder} />}
         contentContainerStyle={CONTENT}
-        maintainVisibleContentPosition={FOLLOW_THE_END}
+        maintainVisibleContentPosition={FROM_THE_END}
         keyboardDismissMode="interactive"
-        onStartReached={showOlder}
+        onStartReached={paging.showOlder}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
       />
       {!isAtEnd && (
         <View className="absolute bottom-2 right-4 rounded-control bg-card">
@@ -87,7 +75,7 @@ function Messages(props: ThreadWindow & { hasOlder: boolean; showOlder: () => vo
             icon={ArrowDown}
             label={t('chat.thread.toLatest')}
             badge={thread.unread}
-            onPress={() => list.current?.scrollToEnd({ animated: false })}
+            onPress={toEnd}
           />
         </View>
       )}

@@ -94,7 +94,7 @@ function EditSheet({ message, onClose }: Props): ReactNode {
     <FormSheet
       form={form}
       title={t('chat.message.editTitle')}
-      onSave={({ body }) => chat.edit(message, body)}
+      onSave={async ({ body }) => body === message.body || chat.edit(message, body)}
       onClose={onClose}
     >
       <TextField

@@ -1,5 +1,6 @@
 import { localDay, type Instant } from '@glomera/shared';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { useUser } from '../../session/app-context';
@@ -15,14 +16,13 @@ interface Props {
   message: ShownMessage;
   /** When the message above was sent. */
   previousAt: Instant | undefined;
+  /** It is the first that came while the user was not looking. */
+  startsNews: boolean;
   onMenu: (message: ShownMessage) => void;
 }
 
-export const MessageRow = memo(function MessageRow({
-  message,
-  previousAt,
-  onMenu,
-}: Props): ReactNode {
+export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
+  const { message, previousAt, startsNews, onMenu } = props;
   const format = useFormat();
   const today = useToday();
   const { timeZone } = useClock();
@@ -37,6 +37,7 @@ export const MessageRow = memo(function MessageRow({
           {format.dayRelative(day, today)}
         </Text>
       )}
+      {startsNews && <NewsLine />}
       <View className={cx(isCard ? 'w-[92%]' : 'max-w-[85%]', isOwn ? 'self-end' : 'self-start')}>
         {isInstruction(message) ? (
           <InstructionCard message={message} onMenu={onMenu} />
@@ -47,3 +48,16 @@ export const MessageRow = memo(function MessageRow({
     </View>
   );
 });
+
+function NewsLine(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <View className="h-px flex-1 bg-brand" />
+      <Text variant="captionStrong" color="brand" role="heading" aria-level={2}>
+        {t('chat.thread.news')}
+      </Text>
+      <View className="h-px flex-1 bg-brand" />
+    </View>
+  );
+}

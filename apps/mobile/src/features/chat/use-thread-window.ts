@@ -7,21 +7,24 @@ import { threadTopic } from '../../storage/chat/chat-tables';
 
 const PAGE_SIZE = 50;
 
-/** The end of a thread. It grows from the device's rows first, and then from the server. */
-export function useThreadWindow(threadId: string): {
-  query: UseQueryResult<ThreadWindow | null>;
+export interface Paging {
   hasOlder: boolean;
+  /** The window waits for the server, so some unread messages may not be in it yet. */
+  lacksRows: boolean;
   showOlder: () => void;
-} {
+}
+
+/** The end of a thread. It grows from the device's rows first, and then from the server. */
+export function useThreadWindow(
+  threadId: string,
+): Paging & { query: UseQueryResult<ThreadWindow | null> } {
   const { history, fetcher } = useAccount().chat;
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useLocalQuery(
     [threadTopic(threadId)],
     ['window', limit],
     () => history.window(threadId, limit),
-    {
-      keepPrevious: true,
-    },
+    { keepPrevious: true },
   );
   const heldFrom = query.data?.thread.heldFrom ?? 0;
   const isFull = (query.data?.messages.length ?? 0) >= limit;
@@ -33,6 +36,7 @@ export function useThreadWindow(threadId: string): {
 
   return {
     query,
+    lacksRows,
     hasOlder: isFull || query.isPlaceholderData || heldFrom > 0,
     showOlder: () => isFull && setLimit(limit + PAGE_SIZE),
   };

@@ -10,7 +10,7 @@ import {
   type PatientOverview,
 } from '@glomera/shared';
 import Pill from 'lucide-react-native/icons/pill';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/locale';
@@ -22,7 +22,7 @@ import { Loadable } from '../../ui/loadable';
 import { Footnote } from '../../ui/notice';
 import { ChoiceSheet } from '../../ui/overlay/choice-sheet';
 import { Row } from '../../ui/row';
-import type { InstructionFields } from './instruction-form';
+import { amountsOnTopOf, type InstructionFields } from './instruction-form';
 
 interface Props {
   form: UseFormReturn<InstructionFields, unknown, InstructionContent>;
@@ -36,6 +36,19 @@ export function DoseChangeFields({ form, patientId }: Props): ReactNode {
   const format = useFormat();
   const overview = useServerQuery(patientRoutes.overview, { params: { patientId } });
   const chosen = useWatch({ control: form.control, name: 'doseChange' });
+
+  // An instruction that is amended, or a saved overview, may be older than the patient's last edit.
+  useEffect(() => {
+    const data = overview.data;
+    const typed = form.getValues();
+    const entry = data?.medications.find(
+      ({ medication }) => medication.id === typed.doseChange?.medicationId,
+    );
+    if (!data || !entry) return;
+    const present = unchangedDoses(entry.medication, data.today);
+    form.setValue('amounts', amountsOnTopOf(present, typed, format.typed));
+    form.setValue('doseChange', present);
+  }, [form, format, overview.data]);
 
   const titleFor = (change: DoseChange | null): string =>
     change ? t('instructions.form.suggestedTitle', { name: change.name }) : '';

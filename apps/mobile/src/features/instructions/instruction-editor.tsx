@@ -46,7 +46,7 @@ function Editor({ thread, old }: { thread: HeldThread; old?: Instruction }): Rea
   const today = useToday();
   const confirm = useConfirm();
   const path = useThreadPath(thread.id);
-  const form = useZodForm(instructionFormSchema(today), {
+  const form = useZodForm(instructionFormSchema(today, { isAmendment: !!old }), {
     type: old?.type ?? 'general',
     title: old?.title ?? '',
     body: old?.body ?? '',

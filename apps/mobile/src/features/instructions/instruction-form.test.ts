@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { instructionFormSchema, isLargeChange } from './instruction-form';
+import { amountsOnTopOf, instructionFormSchema, isLargeChange } from './instruction-form';
 
 const doseChange = {
   medicationId: '5d1c3f0e-6f0b-4d58-9d8e-0c1f2a3b4c5d',
@@ -55,4 +55,17 @@ it.each([
   ['0.25', true],
 ])('judges 3 to %s as large: %s', (amount, isLarge) => {
   expect(isLargeChange(read({ amounts: ['3', amount] }).data!.doseChange!)).toBe(isLarge);
+});
+
+it('lets an amendment repeat amounts that the patient has applied', () => {
+  const schema = instructionFormSchema('2027-01-07', { isAmendment: true });
+  expect(schema.safeParse({ ...typed, amounts: ['3', '3'] }).success).toBe(true);
+});
+
+it('follows the patient’s later edit, except where the doctor typed an amount', () => {
+  const doses = doseChange.doses.map((dose) => ({ ...dose, previousAmount: 4, amount: 4 }));
+  const fields = { doseChange, amounts: ['3', '2,5'] };
+  expect(amountsOnTopOf({ ...doseChange, doses }, fields, String)).toEqual(['4', '2,5']);
+  const inAnotherUnit = { ...doseChange, doses, doseUnit: 'mL' };
+  expect(amountsOnTopOf(inAnotherUnit, fields, String)).toEqual(['4', '4']);
 });

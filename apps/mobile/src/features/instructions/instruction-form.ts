@@ -30,14 +30,15 @@ export type InstructionFields = z.infer<typeof typedSchema>;
 const amountsSchema = z.object({ amounts: z.array(typedAmount.pipe(doseAmountSchema)) });
 const LARGE_FACTOR = 2;
 
-function changedDoses(current: DoseChange): z.ZodType<Partial<InstructionContent>> {
+function changedDoses(
+  current: DoseChange,
+  mustDiffer: boolean,
+): z.ZodType<Partial<InstructionContent>> {
   return amountsSchema
     .refine(
-      ({ amounts }) => current.doses.some((dose, index) => dose.previousAmount !== amounts[index]),
-      {
-        path: ['amounts', 0],
-        error: problem('dose_unchanged'),
-      },
+      ({ amounts }) =>
+        !mustDiffer || current.doses.some((dose, index) => dose.previousAmount !== amounts[index]),
+      { path: ['amounts', 0], error: problem('dose_unchanged') },
     )
     .transform(({ amounts }) => {
       const doses = current.doses.map((dose, index) => ({
@@ -55,9 +56,13 @@ function orderedTest(today: Day): z.ZodType<Partial<InstructionContent>> {
   });
 }
 
-/** Reads only the fields of the chosen type, so that switching type loses nothing and blocks nothing. */
+/**
+ * Reads only the fields of the chosen type, so that switching type loses and blocks nothing.
+ * An amendment may repeat the present amounts, since the patient may have applied it already.
+ */
 export function instructionFormSchema(
   today: Day,
+  { isAmendment } = { isAmendment: false },
 ): z.ZodType<InstructionContent, InstructionFields> {
   const read = (
     fields: InstructionFields,
@@ -65,7 +70,7 @@ export function instructionFormSchema(
     const options = { error: problemErrorMap };
     if (fields.type === 'test_order') return orderedTest(today).safeParse(fields, options);
     if (fields.type === 'general' || !fields.doseChange) return null;
-    return changedDoses(fields.doseChange).safeParse(fields, options);
+    return changedDoses(fields.doseChange, !isAmendment).safeParse(fields, options);
   };
   return typedSchema
     .superRefine((fields, context) =>
@@ -81,6 +86,22 @@ export function instructionFormSchema(
         ...read(fields)?.data,
       }),
     );
+}
+
+/** Keeps what the doctor changed, and takes every other amount from the medication as it now is. */
+export function amountsOnTopOf(
+  present: DoseChange,
+  typed: Pick<InstructionFields, 'doseChange' | 'amounts'>,
+  spell: (amount: number) => string,
+): string[] {
+  const doses = typed.doseChange?.doseUnit === present.doseUnit ? typed.doseChange.doses : [];
+  return present.doses.map(({ slotKey, amount }) => {
+    const changed = typed.amounts.find((text, index) => {
+      const dose = doses[index];
+      return dose?.slotKey === slotKey && text !== spell(dose.previousAmount);
+    });
+    return changed ?? spell(amount);
+  });
 }
 
 /** Large enough to be a slipped decimal point, and so worth a second look. */

@@ -26,10 +26,17 @@ export const chat = {
     },
     olderWhenOnline: 'Earlier messages will load when you are back online.',
     loadingOlder: 'Loading earlier messages',
+    news: 'New',
     toLatest: 'Go to the latest message',
     overview: 'Patient overview',
     closedTitle: 'This chat is closed',
     closedMessage: 'The link has ended, so its messages are no longer on this device.',
+  },
+  ended: {
+    title: 'Your link with {{name}} has ended',
+    message: 'The chat is closed. Your records and instructions stay with you.',
+    unsent_one: '{{count}} message that you wrote was not delivered.',
+    unsent_other: '{{count}} messages that you wrote were not delivered.',
   },
   composer: {
     message: 'Message',
