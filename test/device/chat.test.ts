@@ -163,6 +163,22 @@ describe('when the link ends', () => {
     expect([await drafts.get(vault), await closedThread.get(vault)]).toEqual([{}, null]);
   });
 
+  test('a doctor’s device that forgot its threads sends to those still open', async () => {
+    const { phone, doctor, threadId, stored, allSent } = await pairWithPhoneOf('doctor');
+    const { chat } = phone.account;
+    const linkId = await api.link(await api.signUp('patient'), doctor);
+    await expect.poll(() => chat.history.threads()).toHaveLength(2);
+    phone.goOffline();
+    for (const id of [linkId, threadId]) await chat.send(id, { body: 'Come in on Monday' });
+    await chat.history.forget();
+    expect(await chat.history.threads()).toBeNull();
+    await doctor.call(linkRoutes.end, { params: { linkId } });
+
+    phone.goOnline();
+    await allSent();
+    expect(await stored()).toMatchObject([{ body: 'Come in on Monday' }]);
+  });
+
   test('the patient keeps the instructions, and learns what never went out', async () => {
     const { phone, doctor, threadId, allSent } = await pairWithPhoneOf('patient');
     const { chat, vault } = phone.account;

@@ -29,8 +29,7 @@ export function startChat(account: CoreAccount, ports: CorePorts): Chat {
     socket.on('profile.changed', ({ userId }) => void refreshPeer(userId)),
     socket.on('link.changed', (link) => {
       if (link.status === 'active') void fetcher.threads();
-      if (link.status === 'ended')
-        fetcher.drop((id) => id === link.id).catch(() => fetcher.threads());
+      if (link.status === 'ended') fetcher.drop(link.id).catch(() => fetcher.threads());
     }),
     socket.connected.subscribe((connected) => connected && void chat.run()),
     ports.device.onNetworkChange((connected) => connected && void sender.task.run()),

@@ -90,7 +90,7 @@ async function dropWhenLongOffline(
     if (limit.isPassed()) {
       cache.dropAll();
       files.outlet.removeCopies();
-      await chat.keepOnly([]);
+      await chat.history.forget();
     } else if (socket.connected.getState()) await limit.restart();
   });
   const noteContact = new RetryingTask(() => limit.restart());

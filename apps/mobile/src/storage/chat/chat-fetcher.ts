@@ -71,9 +71,9 @@ export class ChatFetcher {
     });
   }
 
-  drop(isClosed: (threadId: string) => boolean): Promise<void> {
+  drop(threadId: string): Promise<void> {
     this.drops += 1;
-    return this.history.drop(isClosed);
+    return this.history.drop(threadId);
   }
 
   /** A patient's instructions and latest messages are fetched before any screen asks for them. */
@@ -94,7 +94,7 @@ export class ChatFetcher {
       if (!thread) return void this.threads();
       await fetch(thread).catch((error: unknown) => {
         if (!isRefusal(error, 'not_linked')) throw error;
-        return this.drop((id) => id === threadId);
+        return this.drop(threadId);
       });
     });
   }

@@ -4,7 +4,7 @@ import { Setting } from '../setting';
 import type { Transaction, Vault } from '../vault';
 import { closedThread, drafts } from './chat-settings';
 import { ChatTables, THREADS_TOPIC, type HeldThread } from './chat-tables';
-import { chatOutbox, withUnsent, type ShownMessage } from './unsent-changes';
+import { chatOutbox, dropUnsent, withUnsent, type ShownMessage } from './unsent-changes';
 
 export interface ThreadWindow {
   thread: HeldThread;
@@ -63,8 +63,8 @@ export class ChatHistory {
       const threads = listed.map((thread) => updated(held.get(thread.id), thread));
       const changed = threads.filter((thread) => !dequal(thread, held.get(thread.id)));
       await this.tables.putThreads(transaction, changed);
-      listed.forEach(({ id }) => held.delete(id));
-      await this.dropIn(transaction, [...held.values()]);
+      const open = new Set(listed.map(({ id }) => id));
+      await this.dropIn(transaction, [...held.values()], (id) => !open.has(id));
       await hasThreadList.updateIn(this.vault, transaction, () => true);
       return threads;
     });
@@ -111,38 +111,38 @@ export class ChatHistory {
     return true;
   }
 
-  /** Removes threads with their messages, drafts and outbox. A patient keeps the instructions. */
-  drop(isClosed: (threadId: string) => boolean): Promise<void> {
+  /** Removes a thread with its messages, draft and outbox. A patient keeps the instructions. */
+  drop(threadId: string): Promise<void> {
+    return this.vault.write(async (transaction) =>
+      this.dropIn(transaction, await this.tables.threads(transaction), (id) => id === threadId),
+    );
+  }
+
+  /** Removes all that came from the server. What the user wrote and has not sent stays. */
+  forget(): Promise<void> {
     return this.vault.write(async (transaction) => {
-      const threads = await this.tables.threads(transaction);
-      await this.dropIn(
-        transaction,
-        threads.filter(({ id }) => isClosed(id)),
-      );
+      const ids = (await this.tables.threads(transaction)).map(({ id }) => id);
+      await this.tables.dropThreads(transaction, ids, { keepInstructions: false });
+      await hasThreadList.updateIn(this.vault, transaction, () => false);
     });
   }
 
-  private async dropIn(transaction: Transaction, threads: HeldThread[]): Promise<void> {
-    const [first] = threads;
-    if (!first) return;
-    const ids = threads.map(({ id }) => id);
+  private async dropIn(
+    transaction: Transaction,
+    held: HeldThread[],
+    isClosed: (threadId: string) => boolean,
+  ): Promise<void> {
+    const closed = held.filter(({ id }) => isClosed(id));
+    const ids = closed.map(({ id }) => id);
     const isPatient = this.user.role === 'patient';
     await this.tables.dropThreads(transaction, ids, { keepInstructions: isPatient });
-    const outbox = chatOutbox(this.vault);
-    const unsent = await outbox.under(transaction, '');
-    const orphans = unsent.filter(({ payload }) => ids.includes(payload.context.threadId));
-    await outbox.clear(
-      transaction,
-      orphans.map(({ revision }) => revision),
-    );
+    const unsent = await dropUnsent(this.vault, transaction, isClosed);
     await drafts.updateIn(this.vault, transaction, (all) =>
-      Object.fromEntries(Object.entries(all).filter(([id]) => !ids.includes(id))),
+      Object.fromEntries(Object.entries(all).filter(([id]) => !isClosed(id))),
     );
-    if (!isPatient) return;
-    await closedThread.updateIn(this.vault, transaction, () => ({
-      peerName: first.peerName,
-      unsent: orphans.filter(({ payload }) => payload.change.action === 'send').length,
-    }));
+    const peerName = isPatient && closed[0]?.peerName;
+    if (peerName)
+      await closedThread.updateIn(this.vault, transaction, () => ({ peerName, unsent }));
   }
 
   /** An answer about a thread that was dropped meanwhile must not bring it back. */

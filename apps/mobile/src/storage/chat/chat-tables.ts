@@ -87,6 +87,7 @@ export class ChatTables {
     ids: string[],
     { keepInstructions }: { keepInstructions: boolean },
   ): Promise<void> {
+    if (ids.length === 0) return;
     const list = [JSON.stringify(ids)];
     const spared = keepInstructions ? "AND kind <> 'instruction'" : '';
     await transaction.query(`DELETE FROM messages WHERE thread_id ${IN_LIST} ${spared}`, list);

@@ -98,12 +98,6 @@ export class Chat {
     );
   }
 
-  /** Removes every other thread from this device. */
-  keepOnly(links: { id: string }[]): Promise<void> {
-    const kept = new Set(links.map(({ id }) => id));
-    return this.fetcher.drop((threadId) => !kept.has(threadId));
-  }
-
   private async queue(threadId: string, change: MessageChange): Promise<string> {
     await this.parts.vault.write((transaction) => this.sender.queue(transaction, threadId, change));
     return change.id;

@@ -7,7 +7,7 @@ import {
   type MessageChange,
 } from '@glomera/shared';
 import { Outbox, type OutboxEntry } from '../outbox';
-import type { Vault } from '../vault';
+import type { Transaction, Vault } from '../vault';
 
 export type ThreadChange = MessageChange | { action: 'read'; lastSeenId: number };
 
@@ -27,6 +27,20 @@ const UNNUMBERED = 2 ** 40;
 
 export function chatOutbox(vault: Vault): Outbox<UnsentChange> {
   return new Outbox(vault, 'chat');
+}
+
+/** Clears what waits for closed threads. Resolves with the number of messages among it. */
+export async function dropUnsent(
+  vault: Vault,
+  transaction: Transaction,
+  isClosed: (threadId: string) => boolean,
+): Promise<number> {
+  const outbox = chatOutbox(vault);
+  const entries = await outbox.under(transaction, '');
+  const dropped = entries.filter(({ payload }) => isClosed(payload.context.threadId));
+  const revisions = dropped.map(({ revision }) => revision);
+  if (dropped.length > 0) await outbox.clear(transaction, revisions);
+  return dropped.filter(({ payload }) => payload.change.action === 'send').length;
 }
 
 export function changeKey(threadId: string, change: { action: string; id?: string }): string {
