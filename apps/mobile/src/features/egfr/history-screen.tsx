@@ -12,6 +12,7 @@ import { Loadable } from '../../ui/loadable';
 import { List } from '../../ui/screen/list';
 import { Screen } from '../../ui/screen/screen';
 import { Section } from '../../ui/section';
+import { ReadingAdvice } from '../flags/reading-advice';
 import { EgfrChartCard } from './egfr-chart-card';
 import { ResultRow, ResultSheet } from './result-row';
 
@@ -45,6 +46,7 @@ export function EgfrHistoryScreen(): ReactNode {
             header={
               trendStart && (
                 <>
+                  <ReadingAdvice kinds={['egfr']} />
                   <Trend reaching={trendStart.sampleDate} />
                   <Section title={t('egfr.history.results')} />
                 </>
