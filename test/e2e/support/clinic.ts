@@ -28,6 +28,9 @@ export const START = '2027-03-01T04:50:00.000Z';
 /** Past 2³¹ ms of fast-forwarding, Playwright's timers stop in a page that is then reloaded. */
 const LONGEST_FAST_FORWARD_MS = 15 * DAY_MS;
 
+/** `askable` is a phone that has not been asked yet. */
+type PhoneOptions = BrowserContextOptions & { notifications?: 'granted' | 'askable' | 'denied' };
+
 /** One test's people and phones. The server and all phones share a clock, which runs. */
 export class Clinic {
   /** Uncaught errors from every page. */
@@ -95,10 +98,12 @@ export class Clinic {
   }
 
   /** A phone with the app freshly installed, at the welcome screen. */
-  async newPhone(options: BrowserContextOptions = {}) {
+  async newPhone({ notifications = 'granted', ...options }: PhoneOptions = {}) {
     const baseURL = `http://app.localhost:${new URL(this.server.url).port}`;
+    const localStorage = [{ name: 'notification-permission', value: notifications }];
     const phone = await this.browser.newContext({
       baseURL,
+      storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
       locale: 'en-GB',
       timezoneId: ZONE,
       reducedMotion: 'reduce',
@@ -114,7 +119,7 @@ export class Clinic {
   }
 
   /** A new phone on which `user` has signed in. */
-  async phoneOf(user: TestUser, options: BrowserContextOptions = {}) {
+  async phoneOf(user: TestUser, options: PhoneOptions = {}) {
     const page = await this.newPhone(options);
     await page.getByRole('button', { name: 'Sign in' }).click();
     await page.getByRole('textbox', { name: 'Email' }).fill(user.user.email);
