@@ -17,6 +17,8 @@ import { useLasting } from './use-lasting';
 
 /** An ordinary save is sent well within this, and should not move the screen under a finger. */
 const USUAL_SEND_MS = 4 * SECOND_MS;
+/** A new account has no history, and should see no progress flash by. */
+const USUAL_EMPTY_LOAD_MS = 400;
 
 /** The most pressing thing about this device's link to the server, or nothing. */
 export function SyncStrip(): ReactNode {
@@ -37,6 +39,7 @@ function StatusLine({ onPress }: { onPress: () => void }): ReactNode {
   const overruled = useSetting(overruledEdits).data?.length ?? 0;
   const pull = useSetting(pullState).data;
   const isSlow = useLasting(total > 0, USUAL_SEND_MS);
+  const isLoading = useLasting(!!pull && pull.phase !== 'current', USUAL_EMPTY_LOAD_MS);
   const unsent = t('sync.unsent', { count: total });
 
   if (refused > 0)
@@ -61,8 +64,8 @@ function StatusLine({ onPress }: { onPress: () => void }): ReactNode {
     );
   }
   if (isSlow) return <Strip icon={CloudUpload} text={unsent} onPress={onPress} />;
-  if (!pull || pull.phase === 'current' || pull.cursor === 0) return null;
-  const percent = pull.phase === 'history' ? Math.floor((100 * pull.cursor) / pull.head) : 0;
+  if (!pull || !isLoading) return null;
+  const percent = pull.phase === 'history' ? Math.floor((100 * pull.cursor) / (pull.head || 1)) : 0;
   return (
     <Strip
       icon={CloudDownload}
