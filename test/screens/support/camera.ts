@@ -4,7 +4,7 @@ import type { Locale } from '@glomera/shared';
 import { expect, type Page } from '@playwright/test';
 import { translator } from './texts';
 import { enlargeText } from './large-text';
-import { faultyTexts, hiddenHeight, settle } from './layout';
+import { faultyTexts, hiddenHeight, untilStill } from './layout';
 
 const FOLDER = join(import.meta.dirname, '../../../screenshots');
 const USUAL = { width: 390, height: 844 };
@@ -56,7 +56,11 @@ export class Camera {
     expect.soft(faults, label).toEqual([]);
   }
 
-  private settle(page: Page) {
-    return settle(page, translator(this.language)('common.loading'));
+  private async settle(page: Page) {
+    const t = translator(this.language);
+    const skeletons = page.locator(`[aria-label="${t('common.loading')}"]:visible`);
+    const firstSync = page.getByText(t('sync.loadingHistory', { percent: '' }));
+    await expect(skeletons.or(firstSync)).toHaveCount(0, { timeout: 60_000 });
+    await untilStill(page);
   }
 }

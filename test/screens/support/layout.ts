@@ -1,11 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 /** Other tabs and screens stay mounted behind the one in front. */
 const IN_FRONT = 'body *:not([aria-hidden="true"] *)';
 
-/** Waits until nothing is loading and the page has stopped changing. */
-export async function settle(page: Page, loadingLabel: string) {
-  await expect(page.getByRole('progressbar', { name: loadingLabel, exact: true })).toHaveCount(0);
+export async function untilStill(page: Page) {
   await page.evaluate(async () => {
     let [before, stillFrames] = ['', 0];
     for (let frame = 0; stillFrames < 4 && frame < 120; frame++) {

@@ -46,7 +46,7 @@ export class Story {
     return storeHistory(patient, { now, zone: ZONE, locale: this.language, ...history });
   }
 
-  /** A transplant recipient with half a year of records, and her linked doctor. */
+  /** A transplant recipient with some months of records, and her linked doctor. */
   async recipient(history: History = {}) {
     const [patient, doctor] = await Promise.all([this.patient(), this.doctor()]);
     const medications = await this.addHistory(patient, history);
