@@ -7,6 +7,7 @@ import { OperationsModule } from './modules/operations.module';
 import { PatientsModule } from './modules/patients.module';
 import { PrivacyModule } from './modules/privacy.module';
 import { RecordsModule } from './modules/records.module';
+import { ReportsModule } from './modules/reports.module';
 
 @Module({
   imports: [
@@ -19,6 +20,7 @@ import { RecordsModule } from './modules/records.module';
     OperationsModule,
     PatientsModule,
     PrivacyModule,
+    ReportsModule,
   ],
 })
 export class AppModule {}

@@ -19,5 +19,6 @@ import { PrivacyController } from '../presentation/privacy/privacy.controller';
     RecordViewsService,
     SignInsService,
   ],
+  exports: [RecordViewsService],
 })
 export class PrivacyModule {}

@@ -7,6 +7,8 @@ import { RecordViewsRepository } from '../../infrastructure/privacy/record-views
 import { AccessService } from '../access/access.service';
 import { ProfileService } from '../accounts/profile.service';
 
+const DAYS_PER_BATCH = 30;
+
 @Injectable()
 export class RecordViewsService {
   constructor(
@@ -29,5 +31,14 @@ export class RecordViewsService {
       this.views.latest(scope, from),
     ]);
     return { items: toViewDays(reads, timeZone), next: earlier && firstDay };
+  }
+
+  async *all(caller: Caller): AsyncIterable<ViewDay[]> {
+    let cursor: string | undefined;
+    do {
+      const { items, next } = await this.list(caller, { cursor, limit: DAYS_PER_BATCH });
+      yield items;
+      cursor = next ?? undefined;
+    } while (cursor);
   }
 }

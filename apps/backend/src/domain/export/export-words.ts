@@ -1,0 +1,90 @@
+import type { Locale } from '@glomera/shared';
+
+/** Column titles and the words that fill cells, in English and Russian. */
+const WORDS = {
+  date: ['Date', 'Дата'],
+  time: ['Time', 'Время'],
+  status: ['Status', 'Статус'],
+  type: ['Type', 'Вид'],
+  title: ['Title', 'Название'],
+  text: ['Text', 'Текст'],
+  unit: ['Unit', 'Единицы'],
+  notes: ['Notes', 'Заметки'],
+  yes: ['Yes', 'Да'],
+  no: ['No', 'Нет'],
+
+  name: ['Name', 'Имя'],
+  email: ['Email', 'Почта'],
+  birthDate: ['Birth date', 'Дата рождения'],
+  sex: ['Sex', 'Пол'],
+  transplant: ['Transplant', 'Трансплантация'],
+  transplantDate: ['Transplant date', 'Дата трансплантации'],
+  allergies: ['Allergies', 'Аллергии'],
+  timeZone: ['Time zone', 'Часовой пояс'],
+  signedUp: ['Signed up', 'Регистрация'],
+
+  medication: ['Medication', 'Препарат'],
+  form: ['Form', 'Форма'],
+  critical: ['Critical', 'Жизненно важный'],
+  regimen: ['Dose and schedule', 'Доза и расписание'],
+  taper: ['Dose steps', 'Ступени дозы'],
+  start: ['Start', 'Начало'],
+  end: ['End', 'Окончание'],
+  supply: ['Supply counted', 'Запас при подсчёте'],
+  countedAt: ['Counted at', 'Время подсчёта'],
+  active: ['Active', 'Принимается'],
+  paused: ['Paused', 'На паузе'],
+  ended: ['Ended', 'Курс завершён'],
+  dose: ['Dose', 'Доза'],
+  dueAt: ['Due at', 'Время по плану'],
+  actedAt: ['Taken or skipped at', 'Время приёма или пропуска'],
+  pending: ['Pending', 'По плану'],
+  taken: ['Taken', 'Принято'],
+  skipped: ['Skipped', 'Пропущено'],
+  missed: ['Missed', 'Не принято'],
+
+  creatinine: ['Creatinine', 'Креатинин'],
+  egfr: ['eGFR, mL/min/1.73 m²', 'СКФ, мл/мин/1,73 м²'],
+  stage: ['Stage', 'Стадия'],
+  age: ['Age', 'Возраст'],
+  measure: ['Measure', 'Показатель'],
+  value: ['Value', 'Значение'],
+  notANumber: ['Result, if not a number', 'Результат, если не число'],
+  asTyped: ['As typed', 'Как записано'],
+  trough: ['Before the morning dose', 'До утреннего приёма'],
+  conclusion: ['Conclusion', 'Заключение'],
+  drawnAt: ['Blood drawn at', 'Кровь взята'],
+  cancelled: ['Cancelled', 'Отменён'],
+  targetMin: ['Lowest, ng/mL', 'Не ниже, нг/мл'],
+  targetMax: ['Highest, ng/mL', 'Не выше, нг/мл'],
+  wellbeing: ['Well-being', 'Самочувствие'],
+  criticalAt: ['Marked Critical at', 'Время отметки «Критично»'],
+
+  sentAt: ['Sent at', 'Отправлено'],
+  sender: ['From', 'От кого'],
+  readAt: ['Read at', 'Прочитано'],
+  editedAt: ['Edited at', 'Изменено'],
+  trends: ['Shared trends', 'Динамика показателей'],
+  doctor: ['Doctor', 'Врач'],
+  general: ['General', 'Общее'],
+  dose_change: ['Dose change', 'Смена дозы'],
+  test_order: ['Test order', 'Анализ'],
+  testDate: ['Test date', 'Дата анализа'],
+  ackAt: ['Acknowledged at', 'Подтверждено'],
+  withdrawnAt: ['Withdrawn at', 'Отменено врачом'],
+
+  files: ['Files', 'Файлы'],
+  path: ['In this archive', 'В этом архиве'],
+  size: ['Size, bytes', 'Размер, байт'],
+  notOnServer: ['Not on the server', 'Нет на сервере'],
+  firstView: ['First view', 'Первый просмотр'],
+  lastView: ['Last view', 'Последний просмотр'],
+  viewed: ['Parts viewed', 'Разделы'],
+} satisfies Record<string, [en: string, ru: string]>;
+
+export type ExportWord = keyof typeof WORDS;
+
+export function exportWord(word: ExportWord, locale: Locale): string {
+  const [en, ru] = WORDS[word];
+  return { en, ru }[locale];
+}
