@@ -29,6 +29,7 @@ tour('Home, eGFR and well-being', async ({ clinic, story, shoot, t }) => {
   await page.context().setOffline(true);
   await choice(page, t('wellbeing.level.critical')).click();
   await expect(text(page, t('wellbeing.critical.unsent'))).toBeVisible();
+  await expect(button(page, t('wellbeing.contact.call'))).toBeVisible();
   await shoot(page, 'home-critical-offline');
   await page.getByRole('button', { name: t('sync.unsent', { count: 1 }) }).click();
   await shoot(page, 'unsent-changes');

@@ -100,7 +100,7 @@ function Fields({ control }: FormPart): ReactNode {
           options={useUnitChoices()}
         />
       </FieldRow>
-      <FieldRow weights={[2, 3]}>
+      <FieldRow weights={[1, 3]}>
         <NumberField control={control} name="ageYears" label={t('age')} whole />
         <SegmentedField control={control} name="sex" label={t('sex')} options={useSexChoices()} />
       </FieldRow>

@@ -7,6 +7,7 @@ import { Card } from '../../ui/card';
 import { useClock, useToday } from '../../ui/clock';
 import { useToast } from '../../ui/overlay/toast';
 import { Text } from '../../ui/text';
+import { useDoctorLink } from '../links/use-doctor-link';
 import { CriticalAdvice } from './critical-advice';
 import { LevelButtons } from './level-buttons';
 import { useMark } from './use-mark';
@@ -17,6 +18,8 @@ export function WellbeingToday(): ReactNode {
   const toast = useToast();
   const mark = useMark();
   const { data: entry } = useRecord('wellbeing', wellbeingEntryId(useUser().id, useToday()));
+  // Fetched ahead, so that the advice has the clinic's number when there is no connection.
+  useDoctorLink();
 
   // Shown from the tap until the store has answered.
   const [tapped, setTapped] = useState<WellbeingLevel>();
