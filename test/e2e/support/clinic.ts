@@ -28,8 +28,12 @@ export const START = '2027-03-01T04:50:00.000Z';
 /** Past 2³¹ ms of fast-forwarding, Playwright's timers stop in a page that is then reloaded. */
 const LONGEST_FAST_FORWARD_MS = 15 * DAY_MS;
 
-/** `askable` is a phone that has not been asked yet. */
-type PhoneOptions = BrowserContextOptions & { notifications?: 'granted' | 'askable' | 'denied' };
+interface PhoneOptions extends BrowserContextOptions {
+  /** `askable` is a phone that has not been asked yet. */
+  notifications?: 'granted' | 'askable' | 'denied';
+  /** Leaves the browser's own clock and timers in place, for timing the app. */
+  realClock?: boolean;
+}
 
 /** One test's people and phones. The server and all phones share a clock, which runs. */
 export class Clinic {
@@ -98,7 +102,7 @@ export class Clinic {
   }
 
   /** A phone with the app freshly installed, at the welcome screen. */
-  async newPhone({ notifications = 'granted', ...options }: PhoneOptions = {}) {
+  async newPhone({ notifications = 'granted', realClock, ...options }: PhoneOptions = {}) {
     const baseURL = `http://app.localhost:${new URL(this.server.url).port}`;
     const localStorage = [{ name: 'notification-permission', value: notifications }];
     const phone = await this.browser.newContext({
@@ -114,8 +118,8 @@ export class Clinic {
     this.phones.push(phone);
     phone.on('weberror', (crash) => this.crashes.push(crash.error()));
     await installWebApp(phone, baseURL);
-    await phone.clock.install({ time: this.now() });
-    return this.launch(phone);
+    if (!realClock) await phone.clock.install({ time: this.now() });
+    return openApp(phone);
   }
 
   /** A new phone on which `user` has signed in. */
@@ -130,9 +134,7 @@ export class Clinic {
   /** Starts the app, as after `page.close()`. */
   async launch(phone: BrowserContext) {
     await phone.clock.setSystemTime(this.now());
-    const page = await phone.newPage();
-    await page.goto('/');
-    return page;
+    return openApp(phone);
   }
 
   async close() {
@@ -153,6 +155,12 @@ export class Clinic {
     await user.call(profileRoutes.update, { body: profile });
     return user;
   }
+}
+
+async function openApp(phone: BrowserContext) {
+  const page = await phone.newPage();
+  await page.goto('/');
+  return page;
 }
 
 export async function enterPassword(page: Page, password = PASSWORD) {
