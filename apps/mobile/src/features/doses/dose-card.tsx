@@ -3,21 +3,20 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import Pill from 'lucide-react-native/icons/pill';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dosesForHome, type DoseGroup } from '../../domain/doses/dose-groups';
 import { useFormat } from '../../i18n/use-format';
-import { useRecords } from '../../session/use-local-query';
 import { Card } from '../../ui/card';
 import { useClock, useNow, useToday } from '../../ui/clock';
 import { Divider } from '../../ui/divider';
 import { Icon } from '../../ui/icon';
 import { Loadable } from '../../ui/loadable';
 import { Press } from '../../ui/press';
-import { Row, RowGroup } from '../../ui/row';
+import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { DoseGroupView } from './dose-group-view';
+import { DOSE_CARD_SKELETON, NoDoses } from './no-doses';
 import { useDoseActions, type DoseActions } from './use-dose-actions';
 import { useNearbyDoses } from './use-doses';
 
@@ -28,7 +27,7 @@ const openToday = (): void => router.push('/home/doses');
 /** Home's doses: what is due, what was missed and what comes next. */
 export function DoseCard(): ReactNode {
   return (
-    <Loadable query={useNearbyDoses()} skeleton={[172]}>
+    <Loadable query={useNearbyDoses()} skeleton={DOSE_CARD_SKELETON}>
       {(doses) => <Doses doses={doses} />}
     </Loadable>
   );
@@ -43,7 +42,7 @@ function Doses({ doses }: { doses: DoseEvent[] }): ReactNode {
     <>
       {isNothingDue && missedCard}
       {current.length === 0 ? (
-        <NoDoses />
+        <NoDoses past={doses} />
       ) : (
         <Card raised flush className="px-3.5">
           {current.map((group) => (
@@ -103,20 +102,5 @@ function NextLine({ next }: { next: DoseGroup | undefined }): ReactNode {
       </Text>
       <Icon icon={ChevronRight} color="muted" />
     </Press>
-  );
-}
-
-function NoDoses(): ReactNode {
-  const { t } = useTranslation();
-  const isNew = useRecords('medication').data?.length === 0;
-  return (
-    <RowGroup>
-      <Row
-        icon={Pill}
-        title={t(isNew ? 'doses.none.add' : 'doses.none.title')}
-        detail={isNew ? t('doses.none.addDetail') : undefined}
-        onPress={() => router.navigate(isNew ? '/home/medication' : '/meds')}
-      />
-    </RowGroup>
   );
 }

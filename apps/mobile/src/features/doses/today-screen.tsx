@@ -1,16 +1,15 @@
 import { adherenceWindow, type DoseEvent } from '@glomera/shared';
-import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dosesForToday } from '../../domain/doses/dose-groups';
 import { useFormat } from '../../i18n/use-format';
 import { Card } from '../../ui/card';
 import { useClock, useNow, useToday } from '../../ui/clock';
-import { EmptyState } from '../../ui/empty-state';
 import { Loadable } from '../../ui/loadable';
 import { Screen } from '../../ui/screen/screen';
 import { DoseGroupView } from './dose-group-view';
 import { LabDayNotice } from './lab-day-notice';
+import { NoDoses } from './no-doses';
 import { useDoseActions } from './use-dose-actions';
 import { useNearbyDoses } from './use-doses';
 
@@ -27,7 +26,6 @@ export function TodayScreen(): ReactNode {
 }
 
 function Groups({ doses }: { doses: DoseEvent[] }): ReactNode {
-  const { t } = useTranslation();
   const actions = useDoseActions();
   const groups = dosesForToday(
     doses,
@@ -35,10 +33,7 @@ function Groups({ doses }: { doses: DoseEvent[] }): ReactNode {
     useNow(),
   );
   const firstDue = groups.find(({ state }) => state === 'due');
-  if (groups.length === 0)
-    return (
-      <EmptyState icon={Pill} title={t('doses.none.title')} message={t('doses.none.message')} />
-    );
+  if (groups.length === 0) return <NoDoses past={doses} />;
   return (
     <>
       {groups.map((group) => (

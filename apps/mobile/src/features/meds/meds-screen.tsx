@@ -18,12 +18,13 @@ import { Section } from '../../ui/section';
 import { MedicationRow } from './medication-row';
 import { LowSupplyBadge } from './supply';
 import { useUnappliedOrders } from './use-dose-orders';
+import { useMedications } from './use-medications';
 
 const ADHERENCE_DAYS = 30;
 
 export function MedsScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useRecords('medication');
+  const query = useMedications();
   const add = { icon: Plus, label: t('meds.add'), onPress: () => router.push('/meds/medication') };
   const history = {
     icon: ListChecks,

@@ -20,7 +20,7 @@ export const doses = {
   today: 'Today’s doses',
   none: {
     title: 'No doses coming up',
-    message: 'Doses appear here once a medication is on your schedule.',
+    next: 'Next dose',
     add: 'Add your medications',
     addDetail: 'Glomera reminds you of each dose',
   },
