@@ -28,7 +28,7 @@ export function MessageBubble({ message, isOwn, onMenu }: Props): ReactNode {
     <>
       {attachmentId || trends || deletedAt ? (
         <View className={look}>
-          {!!attachmentId && <FileThumbnail key={id} id={attachmentId} size={208} />}
+          {!!attachmentId && <FileThumbnail key={id} id={attachmentId} size={208} snug />}
           {trends && <TrendsCard key={id} trends={trends} />}
           {!!deletedAt && (
             <View className="flex-row items-center gap-2">

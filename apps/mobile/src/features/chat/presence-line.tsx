@@ -31,8 +31,8 @@ export function PresenceLine({ thread }: { thread: HeldThread }): ReactNode {
     <View className="flex-row items-center gap-1.5">
       <View
         className={cx(
-          'h-2.5 w-2.5 rounded-full border',
-          online ? 'border-steady-mark bg-steady-mark' : 'border-on-header',
+          'h-2.5 w-2.5 rounded-full border border-on-header',
+          online && 'bg-steady-mark',
         )}
       />
       <Text

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type DimensionValue } from 'react-native';
 import { Button } from '../../ui/button';
+import { cx } from '../../ui/cx';
 import { Icon, type Glyph } from '../../ui/icon';
 import { useToast } from '../../ui/overlay/toast';
 import { Press } from '../../ui/press';
@@ -21,10 +22,12 @@ interface Props {
   size?: DimensionValue;
   /** The files that the viewer pages through, this one included. */
   among?: readonly string[];
+  /** Outside a grid, a PDF is only as tall as its name needs. */
+  snug?: boolean;
 }
 
 /** A file with its state. A tap opens the viewer or the PDF. */
-export function FileThumbnail({ id, size = 180, among = [id] }: Props): ReactNode {
+export function FileThumbnail({ id, size = 180, among = [id], snug }: Props): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
   const { brand } = useColors();
@@ -73,7 +76,10 @@ export function FileThumbnail({ id, size = 180, among = [id] }: Props): ReactNod
         aria-label={isAtRest ? name : `${name}, ${t(`files.state.${spokenState}`)}`}
         disabled={pdf.isPending}
         onPress={open}
-        className="aspect-[5/4] w-full items-center justify-center overflow-hidden rounded-control border border-divider bg-page"
+        className={cx(
+          'w-full items-center justify-center overflow-hidden rounded-control border border-divider bg-page',
+          snug && isPdf(file) ? 'min-h-24 pt-4' : 'aspect-[5/4]',
+        )}
       >
         {face()}
         <FileStateLabel {...status} />

@@ -75,15 +75,25 @@ function Line(
   props: { label: string; value?: string } & ComponentProps<typeof Sparkline>,
 ): ReactNode {
   const { label, value, ...sparkline } = props;
+  const isCramped = useCramped(380);
+  const name = (
+    <Text variant="detail" color="ink">
+      {label}
+    </Text>
+  );
+  const figure = (
+    <Text variant="strong" color={value ? 'ink' : 'muted'}>
+      {value ?? DASH}
+    </Text>
+  );
   return (
-    <View className="flex-row items-center gap-2.5">
+    <View className="min-h-7 flex-row items-center gap-2">
       <View className="flex-1">
-        <Text variant="detail">{label}</Text>
-        <Text variant="strong" color={value ? 'ink' : 'muted'}>
-          {value ?? DASH}
-        </Text>
+        {name}
+        {isCramped && figure}
       </View>
-      <Sparkline {...sparkline} width={useCramped() ? 96 : 148} />
+      <Sparkline {...sparkline} width={80} />
+      {!isCramped && <View className="min-w-[72px] items-end">{figure}</View>}
     </View>
   );
 }
