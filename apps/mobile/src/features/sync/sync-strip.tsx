@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFormat } from '../../i18n/use-format';
-import { useSession } from '../../session/app-context';
+import { useSession, useUser } from '../../session/app-context';
 import { useSetting, useUnsentCount } from '../../session/use-local-query';
 import { pullState } from '../../storage/sync/pull';
 import { overruledEdits } from '../../storage/sync/push';
@@ -39,7 +39,8 @@ function StatusLine({ onPress }: { onPress: () => void }): ReactNode {
   const overruled = useSetting(overruledEdits).data?.length ?? 0;
   const pull = useSetting(pullState).data;
   const isSlow = useLasting(total > 0, USUAL_SEND_MS);
-  const isLoading = useLasting(!!pull && pull.phase !== 'current', USUAL_EMPTY_LOAD_MS);
+  const hasRecords = useUser().role === 'patient';
+  const isLoading = useLasting(hasRecords && pull?.phase !== 'current', USUAL_EMPTY_LOAD_MS);
   const unsent = t('sync.unsent', { count: total });
 
   if (refused > 0)
