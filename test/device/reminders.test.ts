@@ -45,6 +45,15 @@ it('arms the rest when the phone refuses one, says so, and tries again', async (
   expect([app.status.hasFailed, app.spell(app.scheduled[0].at)]).toEqual([false, '03-01 08:00']);
 });
 
+it('keeps ringing when the storage is full', async () => {
+  const app = await DosingPhone.start(api);
+  await app.add();
+  vi.spyOn(app.account.records.table, 'put').mockRejectedValue(new Error('The disk is full'));
+  app.waitUntil('03-16 07:00');
+  expect(await app.account.reminders.rebuild.run()).toBe(false);
+  expect(app.waitUntil('03-16 08:00')).toEqual(['03-16 08:00']);
+});
+
 it('names no drug unless asked to, and follows the language', async () => {
   const app = await DosingPhone.start(api);
   await app.add({ doseAmount: 2.5 });

@@ -1,5 +1,6 @@
 import { localDay, SECOND_MS, type Locale } from '@glomera/shared';
 import { createStore } from 'zustand/vanilla';
+import type { ScheduleState } from '../../domain/doses/plan-doses';
 import { planReminders } from '../../domain/doses/plan-reminders';
 import { RetryingTask } from '../../domain/retrying-task';
 import { translator } from '../../i18n/translator';
@@ -18,7 +19,7 @@ export const TEST_DELAY_SECONDS = 10;
 const PLACES_FOR_THE_TEST = 1;
 
 export const showsDrugNames = new Setting('reminder-names', false);
-export const hasAskedPermission = new Setting('reminder-permission-asked', false);
+const hasAskedPermission = new Setting('reminder-permission-asked', false);
 
 export type ReminderPorts = Pick<Ports, 'clock' | 'device' | 'notifications'>;
 
@@ -87,12 +88,21 @@ export class ReminderService {
   }
 
   private async round(): Promise<void> {
+    const { timeZone } = this.account.profile.user.getState();
+    let state: ScheduleState | undefined;
+    try {
+      await planOrderedTests(this.account, localDay(this.ports.clock.now(), timeZone));
+      state = await this.schedule.refresh();
+    } finally {
+      // A phone with no room to store new doses must still ring for them.
+      await this.arm(state ?? (await this.schedule.draft()));
+    }
+  }
+
+  private async arm(state: ScheduleState): Promise<void> {
     const { vault, profile } = this.account;
-    const { notifications, clock } = this.ports;
-    const { locale, timeZone } = profile.user.getState();
-    await planOrderedTests(this.account, localDay(clock.now(), timeZone));
-    const capacity = notifications.capacity - PLACES_FOR_THE_TEST;
-    const plan = planReminders(await this.schedule.refresh(), capacity);
+    const { locale } = profile.user.getState();
+    const plan = planReminders(state, this.ports.notifications.capacity - PLACES_FOR_THE_TEST);
 
     await this.prepare(locale);
     const permission = await this.readPermission();

@@ -50,6 +50,14 @@ export class ScheduleKeeper {
     return this.refresh(false);
   }
 
+  /** What `refresh` would give, with nothing stored. */
+  draft(): Promise<ScheduleState> {
+    return this.account.records.edit(async (editor) => {
+      const state = await this.read(editor);
+      return { ...state, doses: dosesAfter(state.doses, planDoses(state)) };
+    });
+  }
+
   /** What a change would do to the rest of today. Empty if it would do nothing. */
   preview(change: ScheduleChange): Promise<RemainingDose[]> {
     return this.account.records.edit(async (editor) => {
