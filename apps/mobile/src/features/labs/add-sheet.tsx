@@ -1,6 +1,7 @@
 import { labTypeSchema } from '@glomera/shared';
 import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,10 +11,11 @@ import { LAB_ICONS } from './lab-icons';
 
 interface Props {
   onAddVital: () => void;
+  onPlanTest: () => void;
   onClose: () => void;
 }
 
-export function AddSheet({ onAddVital, onClose }: Props): ReactNode {
+export function AddSheet({ onAddVital, onPlanTest, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet title={t('labs.add')} onClose={onClose}>
@@ -38,6 +40,12 @@ export function AddSheet({ onAddVital, onClose }: Props): ReactNode {
         title={t('vitals.title')}
         detail={t('labs.about.vitals')}
         onPress={onAddVital}
+      />
+      <SheetOption
+        icon={CalendarClock}
+        title={t('doses.lab.add')}
+        detail={t('doses.lab.addDetail')}
+        onPress={onPlanTest}
       />
     </Sheet>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../ui/screen/screen';
 import { Segmented } from '../../ui/segmented';
+import { LabDaySheet, PlannedTests } from '../doses/lab-day-sheet';
 import { ReadingAdvice } from '../flags/reading-advice';
 import { AddVitalSheet } from '../vitals/add-vital-sheet';
 import { VitalsOverview } from '../vitals/vitals-overview';
@@ -14,7 +15,7 @@ type Part = 'results' | 'vitals';
 export function LabsScreen(): ReactNode {
   const { t } = useTranslation();
   const [part, setPart] = useState<Part>('results');
-  const [sheet, setSheet] = useState<Part>();
+  const [sheet, setSheet] = useState<Part | 'plan'>();
   const add = (): void => setSheet(part);
   const close = (): void => setSheet(undefined);
   const Body = part === 'results' ? LabList : VitalsOverview;
@@ -39,11 +40,15 @@ export function LabsScreen(): ReactNode {
           <>
             <Segmented label={t('labs.part')} options={parts} value={part} onChange={setPart} />
             <ReadingAdvice kinds={[part === 'results' ? 'lab' : 'vital']} />
+            {part === 'results' && <PlannedTests />}
           </>
         }
         onAdd={add}
       />
-      {sheet === 'results' && <AddSheet onAddVital={addVital} onClose={close} />}
+      {sheet === 'results' && (
+        <AddSheet onAddVital={addVital} onPlanTest={() => setSheet('plan')} onClose={close} />
+      )}
+      {sheet === 'plan' && <LabDaySheet onClose={close} />}
       {sheet === 'vitals' && <AddVitalSheet onClose={close} />}
     </Screen>
   );
