@@ -3,5 +3,5 @@ const app = require('../apps/mobile/tailwind.config');
 
 module.exports = {
   ...app,
-  content: [...app.content, path.join(__dirname, '{index.tsx,stand-ins/**/*.tsx}')],
+  content: [...app.content, path.join(__dirname, '{index.tsx,overlay/**/*.tsx}')],
 };

@@ -77,7 +77,7 @@ test('a dose change goes from the doctor to the reminders only when the patient 
   for (const side of [page, doctors])
     await expect(text(side, 'Acknowledged, not applied yet')).toBeVisible();
   await tab(page, 'Home').click();
-  await expect(text(page, 'Your reminders still use the old dose.')).toBeVisible();
+  await expect(text(page, 'your reminders still use the old one')).toBeVisible();
   await expect(group(page, 'Today, 08:00')).toContainText('2 mg');
 
   await tab(page, 'Chat').click();
@@ -125,6 +125,18 @@ test('on a lab day tacrolimus waits for the blood test', async ({ clinic }) => {
   await expect(notification(page)).toContainText('Have you taken your medication?');
   await clinic.advance(1.5 * HOUR_MS);
   await expect(released).toContainText('Missed');
+
+  await test.step('the patient plans a test of their own', async () => {
+    await button(page, 'Dismiss notifications').click();
+    await tab(page, 'Labs').click();
+    await button(page, 'Add').click();
+    await button(dialog(page), /^Planned tacrolimus test/).click();
+    await field(page, 'Day of the test').fill('2.3.2027');
+    await button(dialog(page), 'Save').click();
+    await tab(page, 'Home').click();
+    await clinic.advance(5 * HOUR_MS);
+    await expect(text(page, 'Blood test tomorrow')).toBeVisible();
+  });
 });
 
 test('the doctor sees a dose missed while the phone is off, and both see the same adherence', async ({

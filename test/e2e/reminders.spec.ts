@@ -56,7 +56,7 @@ test(
     await button(group(page, 'Yesterday, 08:00'), /^Take/).click();
     await expect(dialog(page)).toContainText('Never take a double dose');
     await button(dialog(page), 'On time, at 08:00').click();
-    await expect(group(page, 'Yesterday, 08:00')).toContainText('taken at 08:00');
+    await expect(group(page, 'Yesterday, 08:00')).toContainText('Taken08:00');
 
     await button(group(page, 'Today, 08:00'), /^Take/).click();
     await expect(dialog(page)).toContainText('This dose is not due yet');
@@ -113,4 +113,8 @@ test('in a new zone the schedule waits for an answer', async ({ clinic }) => {
 
   await clinic.setTime('2027-03-01T13:00:00.000Z');
   await expect(notification(page)).toContainText('Time for your medication');
+  await button(notification(page), 'Skip').click();
+  await expect(dialog(page)).toContainText('Skip a critical medication?');
+  await button(dialog(page), 'Cancel').click();
+  await expect(button(dialog(page), 'Take Tacrolimus, 20:00')).toBeVisible();
 });

@@ -7,9 +7,9 @@ import { Text } from './text';
 import { useColors } from './theme/theme';
 
 const variants = {
-  primary: { box: 'bg-brand px-4', text: 'onBrand' },
-  secondary: { box: 'border border-outline px-4', text: 'ink' },
-  danger: { box: 'bg-urgent px-4', text: 'onBrand' },
+  primary: { box: 'bg-brand', text: 'onBrand' },
+  secondary: { box: 'border border-outline', text: 'ink' },
+  danger: { box: 'bg-urgent', text: 'onBrand' },
   text: { box: '', text: 'brand' },
   dangerText: { box: '', text: 'urgent' },
 } as const;
@@ -25,13 +25,15 @@ interface Props extends Action {
   variant?: keyof typeof variants;
   busy?: boolean;
   disabled?: boolean;
+  /** No side padding, for a button whose width is given. */
+  tight?: boolean;
   className?: string;
   /** A fuller name, where several buttons share a label. */
   'aria-label'?: string;
 }
 
 export function Button(props: Props): ReactNode {
-  const { label, icon, variant = 'primary', busy, disabled, className, ...rest } = props;
+  const { label, icon, variant = 'primary', busy, disabled, tight, className, ...rest } = props;
   const { box, text } = variants[variant];
   const colors = useColors();
   return (
@@ -42,6 +44,7 @@ export function Button(props: Props): ReactNode {
       className={cx(
         'min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-2 rounded-control py-2',
         box,
+        !!box && !tight && 'px-4',
         disabled && 'opacity-50',
         className,
       )}

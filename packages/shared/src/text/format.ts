@@ -36,7 +36,7 @@ export interface PlainFormat {
 const TAGS = { en: 'en-GB', ru: 'ru-RU' };
 const A_SUNDAY = '2024-01-07';
 
-const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function dayOf(when: When, zone: string): Day {
   return typeof when === 'string' && !when.includes('T') ? when : localDay(when, zone);

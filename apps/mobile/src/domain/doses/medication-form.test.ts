@@ -23,6 +23,20 @@ it.each([
   expect([issue.path.join('.'), issue.message]).toEqual([path, expect.stringContaining(code)]);
 });
 
+it('names every mistake at once', () => {
+  const steps = [{ from: '', amounts: [''] }];
+  const { error } = read({
+    name: '',
+    scheduleType: 'weekdays',
+    times: times('', 'x'),
+    startDate: '',
+    steps,
+  });
+  expect([...new Set(error!.issues.map(({ path }) => path[0]))].sort().join()).toBe(
+    'name,startDate,steps,times,weekdays',
+  );
+});
+
 it.each(['.5', ',5', '0,5', ' 0.50 '])('reads the dose %j as a half', (doseAmount) => {
   expect(read({ doseAmount }).data).toMatchObject({
     name: 'Prograf',

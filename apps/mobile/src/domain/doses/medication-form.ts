@@ -19,6 +19,8 @@ import { z } from 'zod';
 import type { EditedMedication, MedicationFields } from './medication-fields';
 import { slotKeysFor } from './slot-keys';
 
+const LONG_AGO = '1900-01-01';
+
 const amountField = typedAmount.pipe(doseAmountSchema);
 const dayField = typedDay.pipe(daySchema);
 const intervalField = typedDecimal.pipe(regimenSchema.shape.intervalDays.unwrap().unwrap());
@@ -53,10 +55,10 @@ function readFields(fields: MedicationFields, context: z.RefinementCtx): object 
       scheduleType === 'interval'
         ? read(intervalField, fields.intervalDays, 'intervalDays', 2)
         : null,
-    startDate: read(dayField, fields.startDate, 'startDate', '1900-01-01'),
+    startDate: read(dayField, fields.startDate, 'startDate', LONG_AGO),
     endDate: read(blankAsNull(dayField), fields.endDate, 'endDate', null),
     steps: fields.steps.map((step, at) => ({
-      from: read(dayField, step.from, `steps.${at}.from`, step.from),
+      from: read(dayField, step.from, `steps.${at}.from`, LONG_AGO),
       amounts: times
         .map((_, index) => (amountsDiffer ? index : 0))
         .map((index) => amount(step.amounts[index], `steps.${at}.amounts.${index}`)),

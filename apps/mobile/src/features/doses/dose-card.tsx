@@ -17,8 +17,9 @@ import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { DoseGroupView } from './dose-group-view';
 import { DOSE_CARD_SKELETON, NoDoses } from './no-doses';
-import { useDoseActions, type DoseActions } from './use-dose-actions';
+import { useDoseActions } from './use-dose-actions';
 import { useNearbyDoses } from './use-doses';
+import { useWhenText } from './use-when-text';
 
 const MOST_MISSED_LISTED = 3;
 
@@ -36,11 +37,24 @@ export function DoseCard(): ReactNode {
 function Doses({ doses }: { doses: DoseEvent[] }): ReactNode {
   const actions = useDoseActions();
   const { current, missed, next } = dosesForHome(doses, useNow());
-  const isNothingDue = current.every(({ state }) => state === 'upcoming');
-  const missedCard = missed.length > 0 && <Missed groups={missed} actions={actions} />;
+  const missedCount = missed
+    .flatMap((group) => group.doses)
+    .filter(({ status }) => status === 'pending').length;
+  const isSummed = missedCount > MOST_MISSED_LISTED;
+  // Missed doses lead, unless their list would push what is due out of sight.
+  const missedLead = isSummed || current.every(({ state }) => state === 'upcoming');
+  const missedCard = missed.length > 0 && (
+    <Card flush stripe={missedCount > 0 ? 'urgent' : undefined} className="px-3.5">
+      {isSummed ? (
+        <MissedSummary count={missedCount} />
+      ) : (
+        missed.map((group) => <DoseGroupView key={group.at} group={group} actions={actions} />)
+      )}
+    </Card>
+  );
   return (
     <>
-      {isNothingDue && missedCard}
+      {missedLead && missedCard}
       {current.length === 0 ? (
         <NoDoses past={doses} />
       ) : (
@@ -54,44 +68,35 @@ function Doses({ doses }: { doses: DoseEvent[] }): ReactNode {
           <NextLine next={next} />
         </Card>
       )}
-      {!isNothingDue && missedCard}
+      {!missedLead && missedCard}
       {actions.sheet}
     </>
   );
 }
 
-function Missed({ groups, actions }: { groups: DoseGroup[]; actions: DoseActions }): ReactNode {
+function MissedSummary({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();
-  const count = groups
-    .flatMap(({ doses }) => doses)
-    .filter((dose) => dose.status === 'pending').length;
   return (
-    <Card flush stripe={count > 0 ? 'urgent' : undefined} className="px-3.5">
-      {count > MOST_MISSED_LISTED ? (
-        <Row
-          icon={ClockAlert}
-          tone="urgent"
-          title={t('doses.missed', { count })}
-          detail={t('doses.missedDetail')}
-          onPress={openToday}
-        />
-      ) : (
-        groups.map((group) => <DoseGroupView key={group.at} group={group} actions={actions} />)
-      )}
-    </Card>
+    <Row
+      icon={ClockAlert}
+      tone="urgent"
+      title={t('doses.missed', { count })}
+      detail={t('doses.missedDetail')}
+      onPress={openToday}
+    />
   );
 }
 
 function NextLine({ next }: { next: DoseGroup | undefined }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
+  const [format, whenText] = [useFormat(), useWhenText()];
   const [today, { timeZone }] = [useToday(), useClock()];
 
   function describe({ at, doses }: DoseGroup): string {
     const medications = t('doses.medications', { count: doses.length });
     return localDay(at, timeZone) === today
       ? t('doses.next', { time: format.time(at), medications })
-      : t('doses.nextOn', { when: format.instant(at, today), medications });
+      : t('doses.nextOn', { when: whenText(at), medications });
   }
 
   return (

@@ -8,7 +8,7 @@ import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { useClock, useNow, useToday } from '../../ui/clock';
 import { Text } from '../../ui/text';
-import { DoseRow } from './dose-row';
+import { DoseRow, useIsStacked } from './dose-row';
 import type { DoseActions } from './use-dose-actions';
 
 const TONES = { due: 'brand', missed: 'urgent', waiting: 'watch', done: 'neutral' } as const;
@@ -24,11 +24,12 @@ export function DoseGroupView(props: { group: DoseGroup; actions: DoseActions })
     () => [format.time(at), localDay(at, timeZone)],
     [format, at, timeZone],
   );
+  const isStacked = useIsStacked(doses);
   const open = doses.filter((dose) => isOpenAt(dose, now));
 
   return (
     <View role="group" aria-label={`${format.dayRelative(day, today)}, ${time}`}>
-      <View className="min-h-14 flex-row flex-wrap items-center gap-x-2.5 py-1">
+      <View className="min-h-14 flex-row flex-wrap content-center items-center gap-x-2.5 py-1">
         <Text variant="value">{time}</Text>
         {day !== today && <Text variant="detailStrong">{format.dayRelative(day, today)}</Text>}
         {state !== 'upcoming' && <Badge tone={TONES[state]} label={t(`doses.state.${state}`)} />}
@@ -44,7 +45,7 @@ export function DoseGroupView(props: { group: DoseGroup; actions: DoseActions })
         )}
       </View>
       {doses.map((dose) => (
-        <DoseRow key={dose.id} dose={dose} time={time} actions={actions} />
+        <DoseRow key={dose.id} dose={dose} time={time} actions={actions} isStacked={isStacked} />
       ))}
     </View>
   );

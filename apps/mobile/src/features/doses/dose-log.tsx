@@ -12,6 +12,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isWaitingAt } from '../../domain/doses/dose-groups';
 import { useLocale } from '../../i18n/locale';
 import { useFormat } from '../../i18n/use-format';
 import { useRecordPages } from '../../session/use-local-query';
@@ -93,7 +94,7 @@ function LogRow(props: {
     <Row
       title={named ? dose.name : when}
       detail={details.filter(Boolean).join(' · ')}
-      trailing={<DoseBadge status={doseStatusAt(dose, now)} />}
+      trailing={<DoseBadge status={isWaitingAt(dose, now) ? 'waiting' : doseStatusAt(dose, now)} />}
       onPress={isAnswerableAt(dose, now) ? () => onChoose(dose) : undefined}
     />
   );

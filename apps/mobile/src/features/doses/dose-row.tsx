@@ -1,53 +1,72 @@
 import { doseStatusAt, doseText, isAnswerableAt, type DoseEvent } from '@glomera/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { changedAmountOf, isOpenAt, isWaitingAt } from '../../domain/doses/dose-groups';
 import { useLocale } from '../../i18n/locale';
-import { useFormat } from '../../i18n/use-format';
 import { useRecords } from '../../session/use-local-query';
-import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { useNow } from '../../ui/clock';
+import { cx } from '../../ui/cx';
 import { Text } from '../../ui/text';
-import { DoseBadge } from './dose-badge';
+import { useCramped } from '../../ui/use-cramped';
+import { DoseTile } from './dose-badge';
 import type { DoseActions } from './use-dose-actions';
+
+/** Fixed, so that an answer moves no row under the finger. */
+const CONTROLS_WIDTH = { en: 148, ru: 176 };
+const MARGINS_WIDTH = 68;
+const LETTER_WIDTH = { en: 9, ru: 10 };
+
+/** Whether a group's buttons go under the names, so that no name breaks inside a word. */
+export function useIsStacked(doses: DoseEvent[]): boolean {
+  const locale = useLocale();
+  const words = doses.flatMap(({ name }) => name.split(/[\s-]/));
+  const letters = Math.max(...words.map((word) => word.length));
+  return useCramped(MARGINS_WIDTH + CONTROLS_WIDTH[locale] + letters * LETTER_WIDTH[locale]);
+}
 
 interface Props {
   dose: DoseEvent;
   /** Its group's time, which tells its buttons apart for a screen reader. */
   time: string;
   actions: DoseActions;
+  isStacked: boolean;
 }
 
 export function DoseRow(props: Props): ReactNode {
-  const { dose } = props;
+  const { dose, isStacked } = props;
   const { t } = useTranslation();
-  const format = useFormat();
   const locale = useLocale();
+  const width = CONTROLS_WIDTH[locale] * useWindowDimensions().fontScale;
   const medication = useRecords('medication').data?.find(({ id }) => id === dose.medicationId);
   const changed = changedAmountOf(dose, medication);
-  const remark =
-    dose.status === 'taken' && dose.actedAt
-      ? t('doses.takenAt', { time: format.time(dose.actedAt) })
-      : dose.critical && t('doses.critical');
+  const amount = doseText(dose.doseAmount, dose.doseUnit, locale);
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5 border-t border-divider py-2.5">
-      <View className="max-w-full grow">
-        <Text variant="strong">{dose.name}</Text>
-        <Text variant="detail">
-          {[doseText(dose.doseAmount, dose.doseUnit, locale), remark].filter(Boolean).join(' · ')}
-        </Text>
-        {changed && (
-          <Text variant="detailStrong" color="watch">
-            {t('doses.amountChanged', { amount: doseText(changed.amount, changed.unit, locale) })}
+    <View className="gap-1 border-t border-divider py-2.5">
+      <View className={cx('gap-2', !isStacked && 'flex-row items-center')}>
+        <View
+          className={
+            isStacked ? 'flex-row flex-wrap items-baseline justify-between gap-x-2' : 'flex-1'
+          }
+        >
+          <Text variant="strong" className="max-w-full">
+            {dose.name}
           </Text>
-        )}
+          <Text variant="detail">
+            {dose.critical ? t('doses.criticalAmount', { amount }) : amount}
+          </Text>
+        </View>
+        <View className="flex-row gap-2" style={!isStacked && { width }}>
+          <Controls {...props} />
+        </View>
       </View>
-      <View className="ml-auto min-h-12 max-w-full flex-row flex-wrap items-center justify-end gap-2.5">
-        <Controls {...props} />
-      </View>
+      {changed && (
+        <Text variant="detailStrong" color="watch">
+          {t('doses.amountChanged', { amount: doseText(changed.amount, changed.unit, locale) })}
+        </Text>
+      )}
     </View>
   );
 }
@@ -59,24 +78,29 @@ function Controls({ dose, time, actions }: Props): ReactNode {
     label,
     'aria-label': t('doses.actOn', { action: label, name: dose.name, time }),
     onPress: () => act([dose]),
+    tight: true,
+    className: 'flex-1',
   });
 
-  if (isWaitingAt(dose, now)) return <Badge tone="watch" label={t('doses.afterTest')} />;
+  if (isWaitingAt(dose, now)) return <DoseTile status="waiting" />;
   if (isOpenAt(dose, now)) {
     return (
       <>
-        <Button variant="secondary" {...button(t('doses.skip'), actions.skip)} />
+        <Button variant="secondary" {...button(t('doses.skipShort'), actions.skip)} />
         <Button {...button(t('doses.take'), actions.take)} />
       </>
     );
   }
-  // The badge takes the place of Take, so that a double tap cannot land on Undo.
+  // The answer takes the place of Take, so that a double tap cannot land on Undo.
   return (
     <>
       {isAnswerableAt(dose, now) && (
         <Button variant="text" {...button(t('common.undo'), actions.undo)} />
       )}
-      <DoseBadge status={doseStatusAt(dose, now)} />
+      <DoseTile
+        status={doseStatusAt(dose, now)}
+        at={dose.status === 'taken' ? dose.actedAt : null}
+      />
     </>
   );
 }

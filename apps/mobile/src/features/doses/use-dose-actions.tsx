@@ -3,12 +3,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isEarlyAt } from '../../domain/doses/dose-groups';
-import { useFormat } from '../../i18n/use-format';
-import { useClock, useToday } from '../../ui/clock';
+import { useClock } from '../../ui/clock';
 import { useConfirm } from '../../ui/overlay/confirm';
 import { criticalWarning } from '../meds/critical-warning';
 import { LateDoseSheet } from './late-dose-sheet';
 import { useSaveAnswer } from './use-doses';
+import { useWhenText } from './use-when-text';
 
 export interface DoseActions {
   take(doses: DoseEvent[]): Promise<void>;
@@ -21,8 +21,7 @@ export interface DoseActions {
 /** Take, Skip and Undo, each with whatever must be asked first. */
 export function useDoseActions(): DoseActions {
   const { t } = useTranslation();
-  const format = useFormat();
-  const today = useToday();
+  const whenText = useWhenText();
   const clock = useClock();
   const confirm = useConfirm();
   const save = useSaveAnswer();
@@ -35,7 +34,7 @@ export function useDoseActions(): DoseActions {
       icon: Clock,
       tone: 'watch',
       title: t('doses.early.title'),
-      message: t('doses.early.message', { when: format.instant(early.dueAt, today) }),
+      message: t('doses.early.message', { when: whenText(early.dueAt) }),
       confirmLabel: t(`doses.early.${action}`),
     });
   }

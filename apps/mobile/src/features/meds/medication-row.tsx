@@ -15,6 +15,7 @@ import { useLocale } from '../../i18n/locale';
 import { useFormat } from '../../i18n/use-format';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
+import { cx } from '../../ui/cx';
 import { IconTile } from '../../ui/icon';
 import { ProgressBar } from '../../ui/progress-bar';
 import { DASH, Text } from '../../ui/text';
@@ -37,20 +38,20 @@ export function MedicationRow(props: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const locale = useLocale();
-  const hasRoomForIcon = !useCramped(300);
+  const isLarge = useCramped(300);
   const percent = adherencePercent(counts);
   const status = medicationStatusOn(medication, today);
   const isCriticalPause = medication.critical && status === 'paused';
 
   return (
     <Card onPress={onPress} className="gap-2.5">
-      <View className="flex-row items-center gap-2.5">
-        {hasRoomForIcon && <IconTile icon={medication.critical ? ShieldPlus : Pill} />}
-        <View className="flex-1">
+      <View className={cx('gap-2.5', !isLarge && 'flex-row items-center')}>
+        {!isLarge && <IconTile icon={medication.critical ? ShieldPlus : Pill} />}
+        <View className={cx(!isLarge && 'flex-1')}>
           <Text variant="strong">{medication.name}</Text>
           <Text variant="detail">{regimenText(medication, today, locale)}</Text>
         </View>
-        <View className="items-end">
+        <View className={isLarge ? 'flex-row items-baseline justify-between' : 'items-end'}>
           <Text variant="title" color={percent === null ? 'muted' : 'ink'}>
             {percent === null ? DASH : format.percent(percent)}
           </Text>

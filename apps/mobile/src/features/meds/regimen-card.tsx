@@ -1,4 +1,4 @@
-import type { Medication } from '@glomera/shared';
+import { capitalised, type Medication } from '@glomera/shared';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Milestone from 'lucide-react-native/icons/milestone';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -20,14 +20,14 @@ export function RegimenCard({ medication }: { medication: Medication }): ReactNo
           <View
             key={time}
             accessible
-            className="min-w-[30%] grow rounded-control bg-brand-tint px-3 py-2"
+            className="min-w-[47%] grow rounded-control bg-brand-tint px-3 py-2"
           >
             <Text variant="detail">{time}</Text>
             <Text variant="title">{amount}</Text>
           </View>
         ))}
       </View>
-      <Footnote icon={CalendarDays} text={words.course(medication).join(' · ')} />
+      <Footnote icon={CalendarDays} text={capitalised(words.course(medication).join(' · '))} />
       {steps.length > 0 && <Footnote icon={Milestone} text={steps.join('\n')} />}
       {!!medication.notes && <Footnote icon={StickyNote} text={medication.notes} />}
     </Card>

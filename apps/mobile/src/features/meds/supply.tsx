@@ -10,7 +10,7 @@ import { useLocalQuery, useRecords } from '../../session/use-local-query';
 import { readSupplies } from '../../storage/doses/supplies';
 import { Badge } from '../../ui/badge';
 import { useClock, useToday } from '../../ui/clock';
-import { Row, RowGroup } from '../../ui/row';
+import { Row, RowGroup, type RowProps } from '../../ui/row';
 import { SupplySheet } from './supply-sheet';
 
 interface Props {
@@ -47,14 +47,15 @@ export function SupplyRow({ medication, title }: Props & { title: string }): Rea
   const forecast = useSupplies()[medication.id];
   const shortage = useShortage(forecast);
 
-  function describe({ left, runsOutOn }: SupplyForecast): string {
+  function describe({ left, runsOutOn }: SupplyForecast): Pick<RowProps, 'value' | 'detail'> {
     const perPiece = medication.supply?.perPiece;
-    const amount = perPiece
-      ? t('meds.supply.piecesLeft', { pieces: format.number(left / perPiece, 1) })
-      : t('meds.supply.left', { amount: doseText(left, medication.doseUnit, locale) });
-    const end =
-      shortage ?? (runsOutOn && t('meds.supply.low', { day: format.dayShort(runsOutOn, today) }));
-    return left === 0 ? t('meds.supply.empty') : [end, amount].filter(Boolean).join(' · ');
+    const end = runsOutOn && t('meds.supply.low', { day: format.dayShort(runsOutOn, today) });
+    return {
+      value: perPiece
+        ? t('meds.supply.piecesLeft', { pieces: format.number(left / perPiece, 1) })
+        : doseText(left, medication.doseUnit, locale),
+      detail: shortage ?? end ?? undefined,
+    };
   }
 
   return (
@@ -63,7 +64,7 @@ export function SupplyRow({ medication, title }: Props & { title: string }): Rea
         icon={Package}
         tone={shortage ? 'watch' : 'brand'}
         title={title}
-        detail={forecast ? describe(forecast) : t('meds.supply.offer')}
+        {...(forecast ? describe(forecast) : { detail: t('meds.supply.offer') })}
         onPress={() => setCounting(true)}
       />
       {isCounting && <SupplySheet medication={medication} onClose={() => setCounting(false)} />}

@@ -15,6 +15,7 @@ import { Sheet } from '../../ui/overlay/sheet';
 import { useToast } from '../../ui/overlay/toast';
 import { Text } from '../../ui/text';
 import { DoseGroupView } from '../doses/dose-group-view';
+import { LabDayNotice } from '../doses/lab-day-notice';
 import { useDoseActions } from '../doses/use-dose-actions';
 import { useReminderStatus } from './use-reminder-status';
 
@@ -88,6 +89,7 @@ function ResponseSheet(props: { response: NotificationResponse; onClose: () => v
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
+      <LabDayNotice />
       <Loadable query={query} skeleton={[120]}>
         {(doses) =>
           doses.length === 0 ? (

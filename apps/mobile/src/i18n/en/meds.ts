@@ -57,7 +57,7 @@ export const meds = {
   },
   warning: {
     message:
-      'Do not change, skip or stop a vital medication without consulting your doctor. It can put your kidney at risk.',
+      'Do not change, skip or stop a vital medication without consulting your doctor. It can harm your kidneys or transplant.',
     dose: 'Change the dose of a critical medication?',
     schedule: 'Change the schedule of a critical medication?',
     flag: 'No longer treat it as critical?',
@@ -83,13 +83,12 @@ export const meds = {
   },
   supply: {
     title: 'Supply',
-    offer: 'Get a warning 7 days before it runs out',
+    offer: 'Warns a week before it runs out',
     pieces: 'Tablets or capsules you have now',
     perPiece: 'Each one holds',
     amount: 'How much you have now',
     explanation: 'Each dose that you take is subtracted. Count again after a refill.',
     stop: 'Stop counting',
-    left: '{{amount}} left',
     piecesLeft: '{{pieces}} left',
     low: 'Runs out on {{day}}',
     lastDay: 'Runs out today',
@@ -98,7 +97,7 @@ export const meds = {
   order: {
     title: 'Your doctor’s new dose',
     prefilled: 'It is filled in below. Nothing changes until you save.',
-    notApplied: 'Your reminders still use the old dose.',
+    notApplied: 'Your doctor changed a dose, but your reminders still use the old one.',
     apply: 'Update my medication',
     badge: 'New dose not applied yet',
     outdatedTitle: 'This instruction is no longer current',

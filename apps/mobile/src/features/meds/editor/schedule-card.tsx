@@ -47,7 +47,7 @@ function WeekdaysField({ form, label }: FormPart & { label: string }): ReactNode
     WEEKDAYS.filter((each) => field.value.includes(each) !== (each === day));
   return (
     <Field label={label} problem={fieldState.error?.message}>
-      <View role="group" aria-label={label} className="flex-row flex-wrap gap-x-2">
+      <View role="group" aria-label={label} className="-mx-0.5 flex-row flex-wrap">
         {WEEKDAYS.map((day) => (
           <Chip
             key={day}
@@ -55,6 +55,7 @@ function WeekdaysField({ form, label }: FormPart & { label: string }): ReactNode
             aria-label={format.weekday(day, 'long')}
             selected={field.value.includes(day)}
             onPress={() => field.onChange(toggled(day))}
+            className="basis-1/4 px-0.5"
           />
         ))}
       </View>

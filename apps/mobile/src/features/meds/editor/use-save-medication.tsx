@@ -3,7 +3,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { editedMedication, riskyChange } from '../../../domain/doses/medication-edit';
 import type { EditedMedication } from '../../../domain/doses/medication-fields';
-import { useFormat } from '../../../i18n/use-format';
 import { useAccount } from '../../../session/app-context';
 import { useClock, useToday } from '../../../ui/clock';
 import { haptics } from '../../../ui/haptics';
@@ -11,6 +10,7 @@ import { useConfirm } from '../../../ui/overlay/confirm';
 import { useToast } from '../../../ui/overlay/toast';
 import { Text } from '../../../ui/text';
 import { RemainingDoses } from '../../doses/remaining-doses';
+import { useWhenText } from '../../doses/use-when-text';
 import { criticalWarning } from '../critical-warning';
 import { newestOrderFor, type LiveOrder } from '../use-dose-orders';
 import { RegimenChange } from './regimen-change';
@@ -25,7 +25,7 @@ interface MedicationSaver {
 export function useSaveMedication(id: string, prefilled?: LiveOrder): MedicationSaver {
   const { t } = useTranslation();
   const { records, schedule, vault } = useAccount();
-  const [clock, today, format] = [useClock(), useToday(), useFormat()];
+  const [clock, today, whenText] = [useClock(), useToday(), useWhenText()];
   const [confirm, toast] = [useConfirm(), useToast()];
 
   async function mayChange(before: Medication, after: Medication): Promise<boolean> {
@@ -71,9 +71,7 @@ export function useSaveMedication(id: string, prefilled?: LiveOrder): Medication
       oldestFirst: true,
     });
     const next = coming.find(({ status }) => status === 'pending');
-    return next
-      ? t('meds.editor.nextDose', { when: format.instant(next.dueAt, today) })
-      : t('common.saved');
+    return next ? t('meds.editor.nextDose', { when: whenText(next.dueAt) }) : t('common.saved');
   }
 
   return {
