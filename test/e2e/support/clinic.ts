@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { ApiClient } from '@glomera/dev/server/api-client';
 import { signUp } from '@glomera/dev/server/sign-up';
 import {
@@ -34,6 +33,9 @@ interface PhoneOptions extends BrowserContextOptions {
   /** Leaves the browser's own clock and timers in place, for timing the app. */
   realClock?: boolean;
 }
+
+/** Each worker has a database of its own. */
+let signUps = 0;
 
 /** One test's people and phones. The server and all phones share a clock, which runs. */
 export class Clinic {
@@ -142,7 +144,7 @@ export class Clinic {
   }
 
   private async signUp(role: Role, profile: ProfilePatch & { displayName: string }) {
-    const email = `${role}.${randomUUID().slice(0, 6)}@example.test`;
+    const email = `${role}${++signUps}@example.test`;
     const { displayName } = profile;
     const signedIn = await signUp(this.server, {
       role,

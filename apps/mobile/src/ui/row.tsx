@@ -7,7 +7,7 @@ import { Icon, IconTile, type Glyph } from './icon';
 import { Press } from './press';
 import { Text } from './text';
 import type { Tone } from './theme/tones';
-import { useLargeText } from './use-cramped';
+import { useCramped, useLargeText } from './use-cramped';
 
 export interface RowProps extends Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
@@ -42,7 +42,7 @@ export function Row(props: RowProps): ReactNode {
     disabled,
     ...aria
   } = props;
-  const isLarge = useLargeText();
+  const [isNarrow, isLarge] = [useCramped(), useLargeText()];
   const className = cx(
     'min-h-14 flex-row items-center gap-3 py-2.5',
     use(RowLines) && 'border-t border-divider',
@@ -52,7 +52,9 @@ export function Row(props: RowProps): ReactNode {
     <>
       {leading ?? (icon && !isLarge && <IconTile icon={icon} tone={danger ? 'urgent' : tone} />)}
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View
+          className={cx(!isNarrow && 'flex-row flex-wrap items-center justify-between gap-x-3')}
+        >
           <Text variant="strong" color={danger ? 'urgent' : 'ink'} className="max-w-full">
             {title}
           </Text>

@@ -1,7 +1,8 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useId, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
+import { createStore, useStore } from 'zustand';
 import { RowLines } from '../row';
 import { NeedsGutters } from '../screen/gutters';
 import { ThemeScope } from '../theme/theme';
@@ -17,6 +18,18 @@ export interface LayerProps {
 /** While true, a new layer waits to open, since it would cover the one that must stay on top. */
 export const LayersWait = createContext(false);
 
+const openLayers = createStore<string[]>(() => []);
+
+function useIsCovered(isOpen: boolean): boolean {
+  const id = useId();
+  useEffect(() => {
+    if (!isOpen) return;
+    openLayers.setState((ids) => [...ids, id], true);
+    return () => openLayers.setState((ids) => ids.filter((each) => each !== id), true);
+  }, [id, isOpen]);
+  return useStore(openLayers, (ids) => ids.slice(0, -1).includes(id));
+}
+
 /**
  * Covers the whole window for as long as it is mounted.
  *
@@ -31,6 +44,7 @@ export function Layer({ label, onClose, children }: LayerProps): ReactNode {
   const mustWait = use(LayersWait);
   const [hasOpened, setOpened] = useState(!mustWait);
   if (!hasOpened && !mustWait) setOpened(true);
+  const isCovered = useIsCovered(hasOpened);
   if (!hasOpened) return null;
 
   const content = (
@@ -50,6 +64,7 @@ export function Layer({ label, onClose, children }: LayerProps): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       {content}
