@@ -52,6 +52,7 @@ export * from './look/brand-mark';
 export * from './look/chart-axes';
 export * from './look/chart-layout';
 export * from './look/egfr-chart';
+export * from './look/measure-scale';
 export * from './look/palette';
 export * from './look/target-bands';
 export * from './look/tones';

@@ -1,5 +1,6 @@
 import type { DoseEvent } from '../records/kinds';
-import type { Day } from '../time/days';
+import type { Instant } from '../time/clock';
+import { addDays, daySortTime, type Day } from '../time/days';
 
 export interface DailyDoseChange {
   day: Day;
@@ -9,6 +10,14 @@ export interface DailyDoseChange {
 }
 
 type Dose = Pick<DoseEvent, 'day' | 'doseAmount' | 'doseUnit'>;
+
+/** Enough to know the dose that a change on a chart's first day was a change from. */
+const DAYS_OF_LEAD_IN = 15;
+
+/** From when to read dose events for a chart that starts on `firstDay`, or covers all time. */
+export function doseHistoryStart(firstDay: Day | undefined): Instant | undefined {
+  return firstDay && daySortTime(addDays(firstDay, -DAYS_OF_LEAD_IN));
+}
 
 function dailyTotals(doses: readonly Dose[]): DailyDoseChange[] {
   const totals = new Map<Day, DailyDoseChange>();

@@ -45,6 +45,8 @@ export interface ChartData<Point extends ChartPoint = ChartPoint> {
   /** The time axis covers these days as well as the points. */
   from?: Day;
   to?: Day;
+  /** The value axis covers these as well as the points. */
+  covers?: readonly number[];
   /** A fixed value axis, which grows only for a point outside it. */
   axis?: { span: Span; ticks: readonly number[] };
 }
@@ -81,6 +83,7 @@ export function layOutChart(data: ChartData, width: number, zoneOffset: number):
   );
   const values = [
     ...data.points.flatMap(({ value, second }) => [value, second ?? value]),
+    ...(data.covers ?? []),
     ...bands.flatMap(({ min, max }) => [min, max]).filter((value) => value !== undefined),
   ];
   const ticks = data.axis?.ticks ?? valueTicks(spanOf(values));

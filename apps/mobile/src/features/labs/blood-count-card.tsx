@@ -1,4 +1,4 @@
-import { labTrend, type LabResult } from '@glomera/shared';
+import { labTrend, scaleOf, type LabResult } from '@glomera/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/locale';
@@ -38,6 +38,7 @@ export function BloodCountCard(props: TrendProps & { labs: readonly LabResult[] 
           label={t(`labs.measure.${count}`)}
           unit={t(`labs.unit.${unit}`)}
           points={points}
+          covers={scaleOf(count, unit)}
           valueText={({ text }) => text}
         />
       )}

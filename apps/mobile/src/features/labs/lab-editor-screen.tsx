@@ -1,6 +1,6 @@
 import { labTypeSchema, type LabResult, type LabType } from '@glomera/shared';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { labFields, labFormSchema, lastUnit, TIMING_CHOICES } from '../../domain/lab-form';
 import { usualUnit } from '../../domain/usual-units';
@@ -12,6 +12,7 @@ import { DateField } from '../../ui/form/date-field';
 import { FieldProblem } from '../../ui/form/field';
 import { FormCard } from '../../ui/form/form-card';
 import { TextField } from '../../ui/form/text-field';
+import { useRecheck } from '../../ui/form/use-recheck';
 import { useSubmit } from '../../ui/form/use-submit';
 import { useUnsavedGuard } from '../../ui/form/use-unsaved-guard';
 import { useZodForm } from '../../ui/form/use-zod-form';
@@ -65,8 +66,9 @@ function LabEditor({ type, edited, earlier = [] }: Props): ReactNode {
       unitFor: (key, measure) => lastUnit(earlier, key) ?? usualUnit(measure, user),
     }),
   );
-  const { control, watch, trigger, formState } = form;
-  const { isDirty, isSubmitted, errors } = formState;
+  const { control, formState } = form;
+  const { isDirty, errors } = formState;
+  useRecheck(form);
   const picker = useLabFilePicker(form);
   const release = useUnsavedGuard(isDirty || picker.busy);
   const submit = useSubmit(form, async (lab) => {
@@ -78,12 +80,6 @@ function LabEditor({ type, edited, earlier = [] }: Props): ReactNode {
     if (!edited && lab.attachmentIds.length > 0) router.replace(`/labs/${id}`);
     else goBack();
   });
-
-  // "Enter at least one value" is put right by a field other than the one that shows it.
-  useEffect(
-    () => (isSubmitted ? watch(() => void trigger()).unsubscribe : undefined),
-    [isSubmitted, trigger, watch],
-  );
 
   const isPanel = type !== 'ultrasound' && type !== 'other';
   return (

@@ -12,6 +12,7 @@ import { useConfirm } from '../../ui/overlay/confirm';
 import { useToast } from '../../ui/overlay/toast';
 import { goBack } from '../../ui/screen/go-back';
 import { Screen } from '../../ui/screen/screen';
+import { ReadingAdvice } from '../flags/reading-advice';
 import { LabDetail } from './lab-detail';
 import { SavedLab } from './saved-lab';
 
@@ -50,6 +51,7 @@ function OwnLab({ lab }: { lab: LabResult }): ReactNode {
       back
       actions={[{ icon: Pencil, label: t('common.edit'), onPress: edit }]}
     >
+      {lab.type === 'tacrolimus' && <ReadingAdvice kinds={['lab']} />}
       <LabDetail lab={lab} />
       <Button variant="dangerText" icon={Trash} label={t('labs.delete')} onPress={remove} />
     </Screen>

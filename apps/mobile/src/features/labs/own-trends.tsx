@@ -1,4 +1,4 @@
-import { addDays, dailyDoseChanges, daySortTime, type LabResult } from '@glomera/shared';
+import { dailyDoseChanges, daySortTime, doseHistoryStart, type LabResult } from '@glomera/shared';
 import { useState, type ReactNode } from 'react';
 import { useAccount, useUser } from '../../session/app-context';
 import { useLocalQuery, useRecords } from '../../session/use-local-query';
@@ -10,9 +10,6 @@ import { BloodCountCard } from './blood-count-card';
 import { TacrolimusCard } from './tacrolimus-card';
 import type { TrendProps } from './trend-card';
 import { useTargets } from './use-targets';
-
-/** Enough to know the dose that a change on the chart's first day was a change from. */
-const DAYS_OF_LEAD_IN = 15;
 
 /** The chart for the type of `latest`, over the shortest range that reaches it. */
 export function OwnTrend(props: { latest: LabResult; hasRangePicker: boolean }): ReactNode {
@@ -35,7 +32,7 @@ export function OwnTrend(props: { latest: LabResult; hasRangePicker: boolean }):
 function OwnTacrolimus(props: TrendProps & { labs: readonly LabResult[] }): ReactNode {
   const account = useAccount();
   const targets = useTargets(useUser().id);
-  const since = props.from && daySortTime(addDays(props.from, -DAYS_OF_LEAD_IN));
+  const since = doseHistoryStart(props.from);
   const changes = useLocalQuery(['dose', 'medication'], ['tacrolimus', since], async () =>
     dailyDoseChanges(await tacrolimusDoses(account, since)),
   );

@@ -1,6 +1,7 @@
 import {
   doseText,
   labTrend,
+  scaleOf,
   targetBands,
   targetOn,
   targetText,
@@ -48,6 +49,7 @@ export function TacrolimusCard(props: Props): ReactNode {
         label={title}
         unit={t('labs.unit.ngml')}
         points={points}
+        covers={scaleOf('tacrolimus', 'ngml')}
         bands={targetBands(targets, format)}
         markers={markers}
         valueText={({ text }) => text}

@@ -1,4 +1,4 @@
-import { vitalTrend, type Vital, type VitalType } from '@glomera/shared';
+import { scaleOf, vitalTrend, type Vital, type VitalType } from '@glomera/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
@@ -45,6 +45,7 @@ export function VitalCard({ type, vitals, raised, ...chart }: Props): ReactNode 
           label={series === 'pulse' ? pulse : title}
           unit={t(`labs.unit.${unit}`)}
           points={points}
+          covers={scaleOf(series === 'pressure' ? 'systolic' : series, unit)}
           valueText={({ value, second }) =>
             second ? `${value}/${second}` : format.number(value, 1)
           }

@@ -1,25 +1,23 @@
-import { startOfDay, VITAL_TYPES } from '@glomera/shared';
-import { useLocalSearchParams } from 'expo-router';
+import { startOfDay } from '@glomera/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useRecords } from '../../session/use-local-query';
 import { RangePicker, rangeReaching, rangeStart, type Range } from '../../ui/chart/range-picker';
 import { useClock, useToday } from '../../ui/clock';
 import { Loadable } from '../../ui/loadable';
 import { Screen } from '../../ui/screen/screen';
+import { ReadingAdvice } from '../flags/reading-advice';
 import { useRecentVitals } from './use-recent-vitals';
+import { useRoutedVitalType } from './use-routed-vital-type';
 import { VitalCard } from './vital-card';
 import { VitalList } from './vital-list';
 import { VitalSheet } from './vital-sheet';
 
-const typeSchema = z.enum(VITAL_TYPES).catch('pressure');
-
 /** One kind of reading: its trend, and the readings of the same period. */
 export function VitalScreen(): ReactNode {
   const { t } = useTranslation();
-  const type = typeSchema.parse(useLocalSearchParams().type);
+  const type = useRoutedVitalType();
   const today = useToday();
   const { timeZone } = useClock();
   const latest = useRecentVitals().data?.find((vital) => vital.type === type);
@@ -49,6 +47,7 @@ export function VitalScreen(): ReactNode {
             onAdd={add}
             top={
               <>
+                <ReadingAdvice kinds={['vital']} />
                 <RangePicker value={range} onChange={setRange} />
                 {vitals.length > 0 && (
                   <VitalCard raised type={type} vitals={vitals} from={from} to={today} />

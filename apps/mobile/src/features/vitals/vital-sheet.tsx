@@ -23,6 +23,7 @@ import { FieldRow } from '../../ui/form/form-card';
 import { FormSheet } from '../../ui/form/form-sheet';
 import { NumberField } from '../../ui/form/text-field';
 import { TimeField } from '../../ui/form/time-field';
+import { useRecheck } from '../../ui/form/use-recheck';
 import { useZodForm } from '../../ui/form/use-zod-form';
 import { useConfirm } from '../../ui/overlay/confirm';
 import { useToast } from '../../ui/overlay/toast';
@@ -65,6 +66,7 @@ function VitalForm({ type, edited, unit, onClose }: Props & { unit: Unit }): Rea
     unit,
   });
   const { control } = form;
+  useRecheck(form);
 
   async function save(vital: RecordData<'vital'>): Promise<void> {
     await records.save('vital', edited?.id ?? cryptography.randomId(), vital);

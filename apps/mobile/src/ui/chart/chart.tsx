@@ -60,13 +60,13 @@ interface PlotProps extends ChartData {
 }
 
 function Plot(props: PlotProps): ReactNode {
-  const { points, bands, markers = [], from, to, axis, summary, chosen, onChoose } = props;
+  const { points, bands, markers = [], from, to, covers, axis, summary, chosen, onChoose } = props;
   const today = useToday();
   const zoneOffset = Date.parse(today) - Date.parse(startOfDay(today, useClock().timeZone));
   const [width, setWidth] = useState(0);
   const layout = useMemo(
-    () => layOutChart({ points, bands, from, to, axis }, width, zoneOffset),
-    [points, bands, from, to, axis, width, zoneOffset],
+    () => layOutChart({ points, bands, from, to, covers, axis }, width, zoneOffset),
+    [points, bands, from, to, covers, axis, width, zoneOffset],
   );
 
   function chooseNearest({ nativeEvent }: GestureResponderEvent): void {
