@@ -55,7 +55,8 @@ export const browserFiles: FilesPort = {
   outlet: {
     openPdf: async (_id, bytes) =>
       follow(new Blob([new Uint8Array(bytes)], { type: 'application/pdf' }), { target: '_blank' }),
-    share: async (download, { name }) => follow(await download.blob(), { download: name }),
+    share: async (download, { name }) =>
+      follow(await new Response(download).blob(), { download: name }),
     removeCopies: () => copies.splice(0).forEach((href) => URL.revokeObjectURL(href)),
   },
   upload: uploadWithProgress,

@@ -15,8 +15,11 @@ export function nodeFiles(server) {
     },
     outlet: {
       openPdf: async (name: string, bytes: Uint8Array) => void handedOver.push({ name, bytes }),
-      async share(download: Response, { name }) {
-        handedOver.push({ name, bytes: new Uint8Array(await download.arrayBuffer()) });
+      async share(download: ReadableStream, { name }) {
+        handedOver.push({
+          name,
+          bytes: new Uint8Array(await new Response(download).arrayBuffer()),
+        });
       },
       removeCopies() {},
     },

@@ -69,8 +69,28 @@ export class FileClient {
     );
   }
 
+  /** A reply of any size. The stream fails if the connection is cut or stands still. */
+  async stream<R extends Route>(
+    route: R,
+    input: RouteInput<R>,
+  ): Promise<ReadableStream<Uint8Array>> {
+    const reader = (await this.open(route, input)).body?.getReader();
+    if (!reader) throw new UnreachableError();
+    return new ReadableStream({
+      pull: (controller) =>
+        untilStalled(async (signal) => {
+          signal.addEventListener('abort', () => void reader.cancel());
+          const part = await reader.read();
+          if (signal.aborted) throw new UnreachableError();
+          if (part.done) controller.close();
+          else controller.enqueue(part.value);
+        }),
+      cancel: () => reader.cancel(),
+    });
+  }
+
   /** A successful reply whose body has yet to be read. */
-  open<R extends Route>(route: R, input: RouteInput<R>): Promise<Response> {
+  private open<R extends Route>(route: R, input: RouteInput<R>): Promise<Response> {
     return this.api.authorized(async (token) => {
       const response = await untilStalled((signal) =>
         this.server.fetch(this.server.url + routeUrl(route, input), {

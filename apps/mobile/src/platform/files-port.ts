@@ -43,7 +43,7 @@ export interface OutgoingFile {
 /** Hands files to other apps, which need a readable copy for a moment. */
 export interface FileOutlet {
   openPdf(id: string, bytes: Uint8Array): Promise<void>;
-  share(download: Response, file: OutgoingFile): Promise<void>;
+  share(download: ReadableStream<Uint8Array>, file: OutgoingFile): Promise<void>;
   removeCopies(): void;
 }
 

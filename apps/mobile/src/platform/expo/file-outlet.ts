@@ -40,7 +40,7 @@ export const expoFileOutlet: FileOutlet = {
     }),
   share: (download, { name, mime }) =>
     withCopy(name, async (copy) => {
-      await download.body?.pipeTo(copy.writableStream());
+      await download.pipeTo(copy.writableStream());
       await shareAsync(copy.uri, { mimeType: mime });
     }),
   removeCopies: () => deleteIfPresent(outgoing()),

@@ -127,6 +127,32 @@ describe('a copy for another app', () => {
     expect(filesIn(Paths.cache)).toEqual([]);
   });
 
+  const ARCHIVE = { name: 'glomera-export.zip', mime: 'application/zip' };
+
+  function download(end: 'close' | 'error') {
+    let parts = 0;
+    return new ReadableStream({
+      pull: (controller) =>
+        parts++ < 2 ? controller.enqueue(BYTES) : controller[end](new Error('Cut')),
+    });
+  }
+
+  it('is shared under its name once the whole download is on disk', async () => {
+    shareAsync.mockImplementationOnce(async (uri: string) => [...new File(uri).bytesSync()]);
+    await outlet.share(download('close'), ARCHIVE);
+    expect(shareAsync.mock.calls).toEqual([
+      [expect.stringMatching(/^file:.*\/glomera-export\.zip$/), { mimeType: ARCHIVE.mime }],
+    ]);
+    expect(await shareAsync.mock.results[0].value).toEqual([...BYTES, ...BYTES]);
+  });
+
+  it('is never shared in part, and the part is deleted', async () => {
+    await expect(outlet.share(download('error'), ARCHIVE)).rejects.toThrow('Cut');
+    expect(shareAsync).not.toHaveBeenCalled();
+    jest.runAllTimers();
+    expect(filesIn(Paths.cache)).toEqual([]);
+  });
+
   it('goes to the share sheet with no PDF reader, and is deleted at sign-out', async () => {
     startActivityAsync.mockRejectedValueOnce(new Error());
     await outlet.openPdf('scan', BYTES);

@@ -126,6 +126,6 @@ export class FileService {
     input: RouteInput<R>,
     file: OutgoingFile,
   ): Promise<void> {
-    await this.parts.outlet.share(await this.parts.client.open(route, input), file);
+    await this.parts.outlet.share(await this.parts.client.stream(route, input), file);
   }
 }
