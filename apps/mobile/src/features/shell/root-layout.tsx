@@ -26,6 +26,7 @@ export function RootLayout(): ReactNode {
   const user = useStore(account?.profile.user ?? NOBODY);
   const [preferences, setPreferences] = usePreferences();
   const isLocked = useLockState('isLocked');
+  const isAway = useLockState('isAway');
   const locale = user?.locale ?? preferences.locale;
 
   useEffect(hideSplash, []);
@@ -35,7 +36,7 @@ export function RootLayout(): ReactNode {
   return (
     <LocaleProvider locale={locale}>
       <ClockProvider clock={clock} timeZone={user?.timeZone ?? device.timeZone()}>
-        <LayersWait value={isLocked}>
+        <LayersWait value={isLocked || isAway}>
           <KitProvider theme={preferences.theme}>
             {isUnreadable ? (
               <StorageFailureScreen />
