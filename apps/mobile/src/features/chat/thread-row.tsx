@@ -73,11 +73,9 @@ export function ThreadRow({ thread }: { thread: HeldThread }): ReactNode {
           </Text>
           <CountBadge count={unread} />
         </View>
-        {presence.online && (
-          <Text variant="captionStrong" color="brand">
-            {presence.text}
-          </Text>
-        )}
+        <Text variant="caption" color={presence.online ? 'brand' : 'muted'} numberOfLines={1}>
+          {presence.text}
+        </Text>
       </View>
     </Press>
   );

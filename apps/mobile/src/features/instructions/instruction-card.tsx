@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
+import { useUser } from '../../session/app-context';
 import type { InstructionMessage } from '../../storage/chat/instructions';
 import { Card } from '../../ui/card';
 import { cx } from '../../ui/cx';
@@ -31,6 +32,10 @@ export function InstructionCard({ message, dated, onMenu }: Props): ReactNode {
   const { type, title, withdrawnAt } = instruction;
   const isOpen = awaitsAcknowledgement(instruction);
   const accent = withdrawnAt ? 'muted' : 'brand';
+  const isOwn = message.senderId === useUser().id;
+  // A bare time fits beside the heading.
+  const isBrief = !isOwn && !dated && !message.editedAt && !message.unsent;
+  const status = <MessageStatus message={message} dated={dated} onMenu={() => onMenu(message)} />;
   return (
     <Card
       role="group"
@@ -40,9 +45,10 @@ export function InstructionCard({ message, dated, onMenu }: Props): ReactNode {
     >
       <View className="flex-row items-center gap-2">
         <Icon icon={ICONS[type]} size={18} color={accent} />
-        <Text variant="label" color={accent} className="shrink">
+        <Text variant="label" color={accent} className="flex-1">
           {t(type === 'general' ? 'instructions.one' : `instructions.type.${type}`)}
         </Text>
+        {isBrief && status}
       </View>
       {withdrawnAt ? (
         <Text variant="strong" color="muted" style={STRUCK}>
@@ -52,7 +58,7 @@ export function InstructionCard({ message, dated, onMenu }: Props): ReactNode {
         <Content instruction={instruction} />
       )}
       <InstructionStanding instruction={instruction} />
-      <MessageStatus message={message} dated={dated} onMenu={() => onMenu(message)} />
+      {!isBrief && status}
       <MessageFailure message={message} />
     </Card>
   );

@@ -70,7 +70,7 @@ export const chat = {
     open: 'Open charts',
     adherence: 'Adherence',
     wellbeing: 'Well-being',
-    weekly: 'week ending',
+    weekly: 'in a week',
     taken: '{{percent}} over 90 days. Taken: {{taken}}, missed: {{missed}}, skipped: {{skipped}}.',
     noDoses: 'No doses were due in this period.',
     incomplete:

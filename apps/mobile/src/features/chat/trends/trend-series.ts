@@ -1,23 +1,46 @@
-import { adherencePercent, wellbeingLevelSchema, type Trends } from '@glomera/shared';
-import type { ChartPoint } from '../../../ui/chart/layout';
+import {
+  adherencePercent,
+  daysBetween,
+  groupBy,
+  mean,
+  spanOf,
+  wellbeingLevelSchema,
+  type ChartPoint,
+  type Span,
+  type Trends,
+} from '@glomera/shared';
+
+interface Series {
+  points: ChartPoint[];
+  span: Span;
+}
 
 const WORST_FIRST = [...wellbeingLevelSchema.options].reverse();
+/** Room above and below the results, so that a few points of scatter do not look like a fall. */
+const EGFR_MARGIN = 5;
 
-export const PERCENT_SPAN = [0, 100] as const;
-export const WELLBEING_SPAN = [0, WORST_FIRST.length - 1] as const;
-
-export function trendSeries(
-  trends: Trends,
-): Record<'egfr' | 'adherence' | 'wellbeing', ChartPoint[]> {
+export function egfrSeries({ egfr: results }: Trends): Series {
+  const [low, high] = results.length > 0 ? spanOf(results.map(({ egfr }) => egfr)) : [0, 0];
   return {
-    egfr: trends.egfr.map(({ day, egfr }) => ({ at: day, value: egfr })),
-    adherence: trends.doses.flatMap((week) => {
-      const value = adherencePercent(week);
-      return value === null ? [] : { at: week.day, value };
-    }),
-    wellbeing: trends.wellbeing.map(({ day, level }) => ({
-      at: day,
-      value: WORST_FIRST.indexOf(level),
-    })),
+    points: results.map(({ day, egfr }) => ({ at: day, value: egfr })),
+    span: [low - EGFR_MARGIN, high + EGFR_MARGIN],
   };
+}
+
+export function adherenceSeries({ doses }: Trends): Series {
+  const points = doses.flatMap((week) => {
+    const value = adherencePercent(week);
+    return value === null ? [] : { at: week.day, value };
+  });
+  return { points, span: [0, 100] };
+}
+
+/** The mean of each week, since 90 daily marks make a scribble at this size. */
+export function wellbeingSeries({ wellbeing, to }: Trends): Series {
+  const weeks = groupBy(wellbeing, ({ day }) => Math.floor(daysBetween(day, to) / 7));
+  const points = [...weeks.values()].map((marks) => ({
+    at: marks[0].day,
+    value: mean(marks.map(({ level }) => WORST_FIRST.indexOf(level))),
+  }));
+  return { points, span: [0, WORST_FIRST.length - 1] };
 }

@@ -9,7 +9,7 @@ import { Icon } from '../../../ui/icon';
 import { Press } from '../../../ui/press';
 import { DASH, Text } from '../../../ui/text';
 import { useCramped } from '../../../ui/use-cramped';
-import { PERCENT_SPAN, trendSeries, WELLBEING_SPAN } from './trend-series';
+import { adherenceSeries, egfrSeries, wellbeingSeries } from './trend-series';
 import { TrendsSheet } from './trends-sheet';
 
 /** The three trends at a glance. A tap opens their charts. */
@@ -45,7 +45,6 @@ export function TrendsCard({ trends }: { trends: Trends }): ReactNode {
 function TrendLines({ trends }: { trends: Trends }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const series = trendSeries(trends);
   const percent = adherencePercent(sumDoseCounts(trends.doses));
   const [result, mark] = [trends.egfr.at(-1), trends.wellbeing.at(-1)];
   return (
@@ -53,19 +52,17 @@ function TrendLines({ trends }: { trends: Trends }): ReactNode {
       <Line
         label={t('egfr.name')}
         value={result && format.number(result.egfr)}
-        points={series.egfr}
+        {...egfrSeries(trends)}
       />
       <Line
         label={t('chat.trends.adherence')}
         value={percent === null ? undefined : format.percent(percent)}
-        points={series.adherence}
-        span={PERCENT_SPAN}
+        {...adherenceSeries(trends)}
       />
       <Line
         label={t('chat.trends.wellbeing')}
         value={mark && t(`wellbeing.level.${mark.level}`)}
-        points={series.wellbeing}
-        span={WELLBEING_SPAN}
+        {...wellbeingSeries(trends)}
       />
     </>
   );

@@ -11,9 +11,9 @@ import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
 import { EgfrChartCard } from '../../egfr/egfr-chart-card';
 import { WellbeingCalendar } from '../../wellbeing/wellbeing-calendar';
-import { PERCENT_SPAN, trendSeries } from './trend-series';
+import { adherenceSeries } from './trend-series';
 
-const PERCENT_AXIS = { span: PERCENT_SPAN, ticks: [0, 25, 50, 75, 100] };
+const PERCENT_TICKS = [0, 25, 50, 75, 100];
 
 /** A snapshot's full charts. */
 export function TrendsSheet({
@@ -23,12 +23,12 @@ export function TrendsSheet({
   const { t } = useTranslation();
   const format = useFormat();
   const { from, to } = trends;
-  const [month, setMonth] = useState(to);
+  const [month, setMonth] = useState(trends.wellbeing.at(-1)?.day ?? to);
   const results = trends.egfr.map(({ day, egfr }) => ({ sampleDate: day, egfr }));
   return (
     <Sheet {...sheet} subtitle={`${format.day(from)} – ${format.day(to)}`}>
       <View className="-mx-4 gap-2.5 bg-page px-4 py-3">
-        <Section title={t('egfr.name')}>
+        <Section title={t('egfr.kidneyFunction')}>
           <EgfrChartCard results={results} from={from} to={to} />
         </Section>
         <Section title={t('chat.trends.adherence')}>
@@ -50,6 +50,7 @@ export function TrendsSheet({
 function AdherenceCard({ trends }: { trends: Trends }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const { points, span } = adherenceSeries(trends);
   const counts = sumDoseCounts(trends.doses);
   const percent = adherencePercent(counts);
   return (
@@ -57,8 +58,8 @@ function AdherenceCard({ trends }: { trends: Trends }): ReactNode {
       <Chart
         label={t('chat.trends.adherence')}
         unit={t('chat.trends.weekly')}
-        points={trendSeries(trends).adherence}
-        axis={PERCENT_AXIS}
+        points={points}
+        axis={{ span, ticks: PERCENT_TICKS }}
         from={trends.from}
         to={trends.to}
         valueText={({ value }) => format.percent(value)}

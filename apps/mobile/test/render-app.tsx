@@ -1,0 +1,72 @@
+import { authRoutes, inviteRoutes, linkRoutes } from '@glomera/shared';
+import { createNodePhone } from '@glomera/test/device/node-ports';
+import { createMemoryServer } from '@glomera/test/memory-server';
+import { cleanup, configure, render } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { HttpClient } from '../src/api/http-client';
+import { ServicesContext, startServices } from '../src/session/app-context';
+
+// Jest lays nothing out. FlashList's own Jest setup does this too, but names an export it lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(800),
+    measureFirstChildLayout: sized(800),
+    measureItemLayout: sized(80),
+  };
+});
+
+// The router's test library swaps in a mock that lacks `useReducedMotion`.
+jest.dontMock('react-native-reanimated');
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const clock = { now: () => Date.parse('2027-03-01T09:00:00Z') };
+const sessions = [];
+
+afterEach(() => {
+  cleanup();
+  for (const session of sessions.splice(0)) session.state.getState().account?.close();
+});
+
+/** A patient and a doctor on an in-memory server. `open` renders the whole app as one of them. */
+export async function createClinic() {
+  const server = createMemoryServer(clock);
+  const http = new HttpClient(server);
+
+  async function signUp(role, displayName) {
+    const email = `${role}@example.test`;
+    const profile = { role, displayName, locale: 'en', timeZone: 'Europe/Moscow' };
+    const { challengeId } = await http.call(authRoutes.signUp, {
+      body: { ...profile, email, password: 'correct horse battery', acceptedDisclaimer: true },
+    });
+    const body = { challengeId, code: server.codeFor(email) };
+    const signedIn = await http.call(authRoutes.verifyCode, { body });
+    return {
+      id: signedIn.user.id,
+      call: (route, input = {}) => http.call(route, input, signedIn.tokens.accessToken),
+      open: (location) => open(signedIn, location),
+    };
+  }
+
+  async function open(signedIn, location) {
+    const { ports } = await createNodePhone({ server, clock });
+    const services = await startServices(ports);
+    sessions.push(services.session);
+    await services.session.signIn(signedIn);
+    render(
+      <ServicesContext value={services}>
+        <ExpoRoot context={getMockContext('./app')} location={location} />
+      </ServicesContext>,
+    );
+  }
+
+  const patient = await signUp('patient', 'Anna Lebedeva');
+  const doctor = await signUp('doctor', 'Irina Orlova');
+  const { code } = await doctor.call(inviteRoutes.create);
+  const { id: linkId } = await patient.call(linkRoutes.request, { body: { code } });
+  await doctor.call(linkRoutes.accept, { params: { linkId } });
+  return { patient, doctor, threadId: linkId };
+}
