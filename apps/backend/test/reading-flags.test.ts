@@ -6,7 +6,8 @@ import {
   profileRoutes,
   targetRoutes,
 } from '@glomera/shared';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { TargetsRepository } from '../src/infrastructure/patients/targets.repository';
 import { refusal, sampleRecord, useApi, wellbeingRecord } from './harness';
 import { watchedPatient } from './harness/watched-patient';
 
@@ -155,6 +156,23 @@ describe('the urgent email', () => {
 });
 
 describe('a tacrolimus target', () => {
+  it('counts when the first assessment is made while it is being set', async () => {
+    const { patient, doctor, params, dayAgo, overview, flag } = await watchedPatient(api);
+    await patient.push(
+      sampleRecord('lab', { type: 'tacrolimus', takenAt: dayAgo(0), values: { level: 4 } }),
+    );
+    await api.settle();
+    await api.sql('delete from assessments');
+    const targets = api.get(TargetsRepository);
+    vi.spyOn(targets, 'set').mockImplementationOnce(async (...values) => {
+      await overview();
+      await targets.set(...values);
+    });
+    const body = { min: 6, max: 10 };
+    await doctor.call(targetRoutes.set, { params: { ...params, from: dayAgo(1) }, body });
+    expect(await flag('tacrolimus')).toMatchObject({ level: 'watch' });
+  });
+
   it('is set by the doctor alone, reaches the patient, and judges troughs from its day', async () => {
     const { patient, doctor, linkId, params, dayAgo, flag } = await watchedPatient(api);
     const target = (days: number, min: number, max: number) => ({

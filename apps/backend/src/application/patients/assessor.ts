@@ -52,6 +52,8 @@ export class Assessor {
 
   /** Makes a change that the assessment depends on, and assesses the patient again. */
   async after(scope: LinkScope, change: (transaction: Queries) => Promise<void>): Promise<void> {
+    // Only an assessment that exists can be outdated. A first one under way would miss the change.
+    await this.refresh({ patientId: scope.patientId });
     await this.database.transaction(async (transaction) => {
       await this.assessments.outdate(scope, transaction);
       await change(transaction);
