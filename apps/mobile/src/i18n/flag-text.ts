@@ -10,6 +10,7 @@ import {
   type FlagReason,
   type Locale,
   type Observed,
+  type PatientSummary,
   type Unit,
 } from '@glomera/shared';
 import type { en } from './en';
@@ -25,6 +26,8 @@ export interface FlagText {
   fate(entry: FlagEntry): string | null;
   /** A day as it stands inside a phrase: `today`, `6 Jan`. */
   day(day: Day): string;
+  /** `Good · today` */
+  lastMark(mark: PatientSummary['wellbeing']): string;
   /** The number alone, in the reader's unit. */
   creatinine(mgdl: number): string;
 }
@@ -79,7 +82,8 @@ export function createFlagText({ locale, format, creatinineUnit, today }: Reader
         const { fromMgdl, creatinineMgdl } = reason;
         const value = reading({ of: 'creatinine', creatinineMgdl });
         const percent = percentOver(fromMgdl, creatinineMgdl);
-        return [`creatinine_${reason.over}`, { value, percent, from: creatinine(fromMgdl) }];
+        const [from, to] = [creatinine(fromMgdl), creatinine(creatinineMgdl)];
+        return [`creatinine_${reason.over}`, { value, percent, from, to }];
       }
       case 'tacrolimus': {
         const range = `${format.number(reason.min)}\u2060–\u2060${format.number(reason.max)}`;
@@ -119,6 +123,8 @@ export function createFlagText({ locale, format, creatinineUnit, today }: Reader
     full: (finding) => say('full', finding),
     fate: fateOf,
     day,
+    lastMark: (mark) =>
+      mark ? `${t(`wellbeing.level.${mark.level}`)} · ${day(mark.day)}` : t('patients.noMark'),
     creatinine,
   };
 }

@@ -7,30 +7,25 @@ import {
   type PeriodCounts,
 } from '@glomera/shared';
 import Pill from 'lucide-react-native/icons/pill';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../session/app-context';
 import { Badge } from '../../ui/badge';
 import { FilterChips } from '../../ui/chips';
 import { EmptyState } from '../../ui/empty-state';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { useInstructions } from '../instructions/use-instructions';
 import { MedicationRow } from '../meds/medication-row';
 import type { PatientProps } from './routed-patient';
+import { usePatientInstructions } from './use-patient-instructions';
 
 const PERIODS = [7, 30, 90] as const;
 const GROUPS = ['critical', 'other', 'ended'] as const;
 
 export function MedsPart({ patient }: PatientProps): ReactNode {
-  const { patientId, linkId, medications, today } = patient;
+  const { medications, today } = patient;
   const { t } = useTranslation();
-  const { chat } = useAccount();
   const [days, setDays] = useState<keyof PeriodCounts>(30);
-  useEffect(() => void chat.fetcher.instructions(patientId), [chat, patientId]);
-  const orders = newestDoseOrders(
-    (useInstructions(linkId).data ?? []).map(({ instruction }) => instruction),
-  );
+  const orders = newestDoseOrders(usePatientInstructions(patient));
   if (medications.length === 0)
     return (
       <EmptyState

@@ -27,17 +27,16 @@ function useSubtitle({ profile, today, lastSyncAt }: PatientOverview): string {
   const shortTime = useShortTime();
   const { birthDate, transplantDate: grafted } = profile;
   const years = grafted ? ageOn(grafted, today) : 0;
-  return [
+  const facts = [
     birthDate && t('age', { count: ageOn(birthDate, today) }),
     grafted &&
       grafted <= today &&
       (years > 0
         ? t('transplantYear', { year: years + 1 })
         : t('transplantDay', { day: daysBetween(grafted, today) })),
-    lastSyncAt ? t('synced', { when: shortTime(lastSyncAt) }) : t('neverSynced'),
-  ]
-    .flatMap((part) => (part ? part.replaceAll(' ', '\u00a0') : []))
-    .join(' · ');
+  ];
+  const synced = lastSyncAt ? t('synced', { when: shortTime(lastSyncAt) }) : t('neverSynced');
+  return `${facts.filter(Boolean).join(' · ')}\n${synced}`.trim();
 }
 
 function OverviewScreen({ patient }: PatientProps): ReactNode {

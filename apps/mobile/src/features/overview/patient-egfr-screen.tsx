@@ -2,6 +2,7 @@ import { recordRoutes, startOfDay } from '@glomera/shared';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { useUser } from '../../session/app-context';
 import { RangePicker, rangeStart, type Range } from '../../ui/chart/range-picker';
@@ -52,7 +53,9 @@ function PatientEgfrScreen({ patient }: PatientProps): ReactNode {
                 trailing={
                   <>
                     <Text variant="value">{result.egfr}</Text>
-                    <StageBadge stage={result.stage} />
+                    <View className="min-w-12 items-center">
+                      <StageBadge stage={result.stage} />
+                    </View>
                   </>
                 }
               />

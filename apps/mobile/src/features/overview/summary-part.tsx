@@ -12,14 +12,15 @@ import { TileGrid } from '../../ui/tile';
 import { EgfrChartCard } from '../egfr/egfr-chart-card';
 import { VitalTiles } from '../vitals/vital-tiles';
 import type { PatientProps } from './routed-patient';
-import { AdherenceTile, CreatinineTile, TacrolimusTile, WellbeingTile } from './summary-tiles';
+import { AdherenceTile, CreatinineTile, InstructionsTile, TacrolimusTile } from './summary-tiles';
+import { WellbeingWeek } from './wellbeing-week';
 
 export const PARTS = ['summary', 'meds', 'labs', 'calendar'] as const;
 export type Part = (typeof PARTS)[number];
 
 export function SummaryPart(props: PatientProps & { onOpen: (part: Part) => void }): ReactNode {
   const { patient, onOpen } = props;
-  const { patientId, egfrResults, vitals, today } = patient;
+  const { patientId, linkId, egfrResults, vitals, today } = patient;
   const { t } = useTranslation();
   const open = (path: string): void => router.push(`/patients/${patientId}/${path}`);
   return (
@@ -35,8 +36,12 @@ export function SummaryPart(props: PatientProps & { onOpen: (part: Part) => void
         <AdherenceTile patient={patient} onPress={() => onOpen('meds')} />
         <TacrolimusTile patient={patient} onPress={() => onOpen('labs')} />
         <CreatinineTile patient={patient} onPress={() => open('egfr')} />
-        <WellbeingTile patient={patient} onPress={() => onOpen('calendar')} />
+        <InstructionsTile
+          patient={patient}
+          onPress={() => router.push(`/patients/chat/${linkId}/instructions`)}
+        />
       </TileGrid>
+      <WellbeingWeek patient={patient} onPress={() => onOpen('calendar')} />
       <Section title={t('overview.about.title')}>
         <AboutPatient patient={patient} />
       </Section>

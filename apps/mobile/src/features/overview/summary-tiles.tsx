@@ -8,78 +8,82 @@ import { useUser } from '../../session/app-context';
 import { Tile } from '../../ui/tile';
 import { useFlagText } from '../flags/use-flag-text';
 import type { PatientProps } from './routed-patient';
+import { usePatientInstructions } from './use-patient-instructions';
 
 interface Props extends PatientProps {
   onPress: () => void;
 }
 
 export function AdherenceTile({ patient: { week }, onPress }: Props): ReactNode {
-  const { t } = useTranslation('translation', { keyPrefix: 'overview.tiles' });
+  const { t } = useTranslation();
   const format = useFormat();
   const percent = adherencePercent(week);
   const count = totalDoses(week);
+  const doses =
+    count > 0
+      ? t('overview.tiles.doses', { taken: week.taken, count })
+      : t('overview.tiles.noDoses');
   return (
     <Tile
-      label={t('adherence')}
+      label={t('overview.tiles.adherence')}
       value={percent === null ? null : format.percent(percent)}
-      detail={count > 0 ? t('doses', { taken: week.taken, count }) : t('noDoses')}
+      detail={`${t('common.days', { count: 7 })}\n${doses}`}
       onPress={onPress}
     />
   );
 }
 
 export function TacrolimusTile({ patient: { tacrolimus, today }, onPress }: Props): ReactNode {
-  const { t } = useTranslation('translation', { keyPrefix: 'overview.tiles' });
+  const { t } = useTranslation();
   const format = useFormat();
   const locale = useLocale();
+  const text = useFlagText(today);
   const { latest, targets } = tacrolimus;
+  const tile = { label: t('overview.tiles.tacrolimus'), onPress };
   if (!latest?.readings.level)
-    return <Tile label={t('tacrolimus')} value={null} detail={t('noResult')} onPress={onPress} />;
+    return <Tile {...tile} value={null} detail={t('overview.tiles.noResult')} />;
 
   const standing = levelStanding(latest, targets);
   const target = targetOn(targets, latest.takenAt);
-  const range = target && targetText(target, format);
   const against = standing === 'before' ? (target ? 'within' : 'noTarget') : standing;
+  const remark = t(`overview.tiles.level.${against}`, {
+    range: target && targetText(target, format),
+  });
   return (
     <Tile
-      label={t('tacrolimus')}
+      {...tile}
       value={readingText(latest.readings.level, locale)}
       tone={standing === 'below' || standing === 'above' ? 'watch' : undefined}
-      detail={`${t(`level.${against}`, { range })} · ${format.dayShort(latest.takenAt, today)}`}
-      onPress={onPress}
+      detail={`${t('labs.unit.ngml')} · ${text.day(latest.takenAt)}\n${remark}`}
     />
   );
 }
 
 export function CreatinineTile({ patient: { egfrResults, today }, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const text = useFlagText(today);
+  const unit = t(`egfr.units.${useUser().creatinineUnit}`);
   const latest = egfrResults.at(-1);
   return (
     <Tile
       label={t('egfr.calculator.creatinine')}
       value={latest ? text.creatinine(latest.creatinineMgdl) : null}
-      detail={[
-        t(`egfr.units.${useUser().creatinineUnit}`),
-        latest && format.dayShort(latest.sampleDate, today),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      detail={latest ? `${unit} · ${text.day(latest.sampleDate)}` : t('overview.tiles.noResult')}
       onPress={onPress}
     />
   );
 }
 
-export function WellbeingTile({ patient: { wellbeing, today }, onPress }: Props): ReactNode {
+export function InstructionsTile({ patient, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
+  const open = usePatientInstructions(patient).filter(
+    ({ status, withdrawnAt }) => status === 'open' && !withdrawnAt,
+  );
   return (
     <Tile
-      label={t('wellbeing.title')}
-      value={wellbeing && t(`wellbeing.level.${wellbeing.level}`)}
-      tone={wellbeing?.level === 'critical' ? 'urgent' : undefined}
-      detail={wellbeing ? format.dayRelative(wellbeing.day, today) : t('patients.noMark')}
+      label={t('instructions.title')}
+      value={String(open.length)}
+      detail={t('overview.tiles.unacknowledged')}
       onPress={onPress}
     />
   );

@@ -1,7 +1,9 @@
 import {
   allPages,
+  daySortTime,
   LIMITS,
   recordRoutes,
+  type Day,
   type Instant,
   type RecordKind,
   type Resource,
@@ -11,6 +13,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import type { ApiClient } from '../../api/api-client';
 import { routeKey } from '../../api/query-keys';
 import { useAccount } from '../../session/app-context';
+import { monthStart } from '../../ui/calendar/months';
 
 interface Window {
   from?: Instant;
@@ -45,5 +48,16 @@ export function usePatientRecords<K extends RecordKind>(
     queryKey: routeKey(recordRoutes[kind].list, { params: { patientId }, window }),
     queryFn: () => fetchWindow(api, kind, patientId, window),
     placeholderData: keepPreviousData,
+  });
+}
+
+/** A month's marks with its neighbours', so that a month just turned to is not drawn empty. */
+export function useMarksAround(
+  patientId: string,
+  day: Day,
+): UseQueryResult<Resource<'wellbeing'>[]> {
+  return usePatientRecords('wellbeing', patientId, {
+    from: daySortTime(monthStart(day, -1)),
+    to: daySortTime(monthStart(day, 2)),
   });
 }

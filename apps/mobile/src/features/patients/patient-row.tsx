@@ -8,6 +8,7 @@ import { useFormat } from '../../i18n/use-format';
 import { Avatar } from '../../ui/avatar';
 import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
+import { cx } from '../../ui/cx';
 import { Icon } from '../../ui/icon';
 import { DASH, Text } from '../../ui/text';
 import { useCramped } from '../../ui/use-cramped';
@@ -36,23 +37,21 @@ export const PatientRow = memo(function PatientRow({ patient }: { patient: Patie
       <View className="flex-row gap-2.5">
         {!isCramped && <Avatar name={displayName} />}
         <View className="flex-1 justify-center gap-1">
-          <Text variant="strong" numberOfLines={2}>
-            {displayName}
-          </Text>
+          <View className="flex-row items-center gap-2">
+            <Text variant="strong" className="flex-1">
+              {displayName}
+            </Text>
+            <Icon icon={ChevronRight} />
+          </View>
           {concerns.slice(0, MOST_CONCERNS_SHOWN).map((concern) => (
             <Badge key={concern.kind} tone={concern.level} label={text.brief(concern)} />
           ))}
           {unshown > 0 && <Text variant="caption">{t('patients.more', { count: unshown })}</Text>}
         </View>
-        <View className="justify-center">
-          <Icon icon={ChevronRight} />
-        </View>
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="detail">
-          {wellbeing
-            ? `${t(`wellbeing.level.${wellbeing.level}`)} · ${text.day(wellbeing.day)}`
-            : t('patients.noMark')}
+      <View className={cx('flex-row flex-wrap gap-x-4', !isCramped && 'justify-between')}>
+        <Text variant="detail" className={cx(isCramped && 'w-full')}>
+          {text.lastMark(wellbeing)}
         </Text>
         <Figure label={t('egfr.name')} value={egfr && String(egfr.egfr)} />
         <Figure
@@ -66,8 +65,9 @@ export const PatientRow = memo(function PatientRow({ patient }: { patient: Patie
 
 function Figure({ label, value }: { label: string; value: string | null }): ReactNode {
   return (
-    <Text variant="detail">
-      {label} {value === null ? DASH : <Text variant="detailStrong">{value}</Text>}
-    </Text>
+    <View className="flex-row gap-1">
+      <Text variant="detail">{label}</Text>
+      <Text variant={value === null ? 'detail' : 'detailStrong'}>{value ?? DASH}</Text>
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-const CREATININE_UP = 'Creatinine up {{percent}}% to {{value}}';
+const CREATININE_UP = 'Creatinine up {{percent}}%: {{from}} → {{to}}';
 
 export const flags = {
   kind: {
@@ -18,7 +18,7 @@ export const flags = {
     critical_mark: 'Marked Critical {{day}}, {{time}}',
     creatinine_baseline: CREATININE_UP,
     creatinine_week: CREATININE_UP,
-    creatinine_two_days: 'Creatinine {{from}} to {{value}} in 48 hours',
+    creatinine_two_days: 'Creatinine {{from}} → {{to}} in 48 hours',
     fever: 'Fever {{value}} {{day}}',
     tacrolimus_below: 'Tacrolimus {{value}}, below {{range}}',
     tacrolimus_above: 'Tacrolimus {{value}}, above {{range}}',

@@ -1,6 +1,6 @@
 import type { Russian } from '../russian';
 
-const CREATININE_UP = 'Креатинин +{{percent}}%: {{value}}';
+const CREATININE_UP = 'Креатинин +{{percent}}%: {{from}} → {{to}}';
 
 export const flags: Russian<'flags'> = {
   kind: {
@@ -20,7 +20,7 @@ export const flags: Russian<'flags'> = {
     critical_mark: '«Критично» {{day}}, {{time}}',
     creatinine_baseline: CREATININE_UP,
     creatinine_week: CREATININE_UP,
-    creatinine_two_days: 'Креатинин с {{from}} до {{value}} за 48 часов',
+    creatinine_two_days: 'Креатинин {{from}} → {{to}} за 48 ч',
     fever: 'Температура {{value}} {{day}}',
     tacrolimus_below: 'Такролимус {{value}}, ниже {{range}}',
     tacrolimus_above: 'Такролимус {{value}}, выше {{range}}',
@@ -29,7 +29,7 @@ export const flags: Russian<'flags'> = {
     weight_day: 'Вес +{{gain}} за сутки',
     weight_week: 'Вес +{{gain}} за неделю',
     bad_days: '«Плохо» три дня подряд',
-    doses_missed: 'Пропусков важных доз за 7 дней: {{number}}',
+    doses_missed: 'Пропуск важных доз: {{number}} за 7 дней',
     drug_paused: '{{name}}: приём на паузе',
     drug_deleted: '{{name}}: препарат удалён',
     not_acknowledged: 'Новая доза не подтверждена',
