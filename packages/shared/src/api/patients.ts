@@ -10,7 +10,7 @@ import { userSchema } from './profile';
 import { patientParamsSchema } from './records';
 import { pageQuerySchema, pageSchema, type Route } from './route';
 
-/** The window of an overview's tacrolimus statistics. */
+/** The window of an overview's tacrolimus figures. */
 export const TROUGH_WINDOW_DAYS = 180;
 
 const patientSummarySchema = z.object({

@@ -1,7 +1,10 @@
 import {
+  addDays,
   ApiError,
   DAY_MS,
+  daySortTime,
   toInstant,
+  TROUGH_WINDOW_DAYS,
   VITAL_TYPES,
   type PatientOverview,
   type Worklist,
@@ -58,7 +61,7 @@ export class PatientsService {
       this.records.window(scope, 'medication'),
       this.overviews.doseCounts(scope, { now, today, timeZone }),
       this.records.window(scope, 'vital', { from: toInstant(now - RECENT_VITALS_MS) }),
-      this.records.window(scope, 'lab'),
+      this.records.window(scope, 'lab', { from: daySortTime(addDays(today, -TROUGH_WINDOW_DAYS)) }),
       this.targets.list(scope),
     ]);
     return {

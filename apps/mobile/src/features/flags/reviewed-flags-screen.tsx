@@ -3,6 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/use-format';
+import { useServerPages } from '../../session/use-server-pages';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Loadable } from '../../ui/loadable';
@@ -10,7 +11,6 @@ import { Footnote } from '../../ui/notice';
 import { List } from '../../ui/screen/list';
 import { Screen } from '../../ui/screen/screen';
 import { RoutedPatient, type PatientProps } from '../overview/routed-patient';
-import { useServerPages } from '../patients/use-server-pages';
 import { FlagDetails } from './flag-details';
 
 export function ReviewedFlagsRoute(): ReactNode {

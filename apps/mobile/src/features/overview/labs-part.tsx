@@ -5,12 +5,12 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { routeKey } from '../../api/query-keys';
 import { useAccount } from '../../session/app-context';
+import { useServerPages } from '../../session/use-server-pages';
 import { EmptyState } from '../../ui/empty-state';
 import { Loadable } from '../../ui/loadable';
 import { List } from '../../ui/screen/list';
 import { LabFilterChips, type LabFilter } from '../labs/lab-filter-chips';
 import { LabRow } from '../labs/lab-row';
-import { useServerPages } from '../patients/use-server-pages';
 import { LabTrend } from './lab-trend';
 import type { PatientProps } from './routed-patient';
 
@@ -22,7 +22,7 @@ interface Props extends PatientProps {
 }
 
 export function LabsPart({ patient, top, onSetTarget }: Props): ReactNode {
-  const { patientId, tacrolimus } = patient;
+  const { patientId } = patient;
   const { t } = useTranslation();
   const { queryClient } = useAccount();
   const [filter, setFilter] = useState<LabFilter>('all');
@@ -34,11 +34,10 @@ export function LabsPart({ patient, top, onSetTarget }: Props): ReactNode {
   const labs = fetched.filter(({ type }) => filter === 'all' || type === filter);
   const isSeeking = labs.length < A_SCREENFUL && query.hasNextPage;
   useEffect(() => {
-    if (isSeeking && !query.isFetching && !query.isError) loadMore();
+    if (isSeeking) loadMore();
   });
 
-  const showsLevels = filter === 'all' || filter === 'tacrolimus';
-  const charted = showsLevels ? tacrolimus.latest : filter === 'cbc' && labs[0];
+  const charted = labs.find(({ type }) => type === (filter === 'cbc' ? filter : 'tacrolimus'));
 
   function open(lab: (typeof labs)[number]): void {
     // So that it opens at once, and offline too.

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { useUser } from '../../session/app-context';
+import { useServerPages } from '../../session/use-server-pages';
 import { RangePicker, rangeStart, type Range } from '../../ui/chart/range-picker';
 import { EmptyState } from '../../ui/empty-state';
 import { Loadable } from '../../ui/loadable';
@@ -16,7 +17,6 @@ import { Text } from '../../ui/text';
 import { EgfrChartCard } from '../egfr/egfr-chart-card';
 import { StageBadge } from '../egfr/stage-badge';
 import { useFlagText } from '../flags/use-flag-text';
-import { useServerPages } from '../patients/use-server-pages';
 import { RoutedPatient, type PatientProps } from './routed-patient';
 import { usePatientRecords } from './use-patient-records';
 

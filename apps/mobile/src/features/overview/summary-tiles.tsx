@@ -41,7 +41,7 @@ export function TacrolimusTile({ patient: { tacrolimus, today }, onPress }: Prop
   const { latest, targets } = tacrolimus;
   const tile = { label: t('overview.tiles.tacrolimus'), onPress };
   if (!latest?.readings.level)
-    return <Tile {...tile} value={null} detail={t('overview.tiles.noResult')} />;
+    return <Tile {...tile} value={null} detail={t('vitals.noneRecent')} />;
 
   const standing = levelStanding(latest, targets);
   const target = targetOn(targets, latest.takenAt);

@@ -9,6 +9,9 @@ import { THREADS_TOPIC } from '../../storage/chat/chat-tables';
 import { OfflineLimit } from '../../storage/patients/offline-limit';
 import { PatientCache, patientIn } from '../../storage/patients/patient-cache';
 
+/** Between refreshes, so that a large practice's morning does not keep the radio on. */
+const REST_MS = 500;
+
 type Parts = CoreAccount & { chat: Chat };
 
 /** Keeps what a doctor's device holds about patients current, and holds it no longer than allowed. */
@@ -20,11 +23,14 @@ export async function startPatients(account: Parts, ports: Ports): Promise<void>
   await dropWhenUnlinked(account, ports, cache);
 }
 
-/** Changes that arrive during a refresh share the next one. */
+/** A change is fetched at once. Those that arrive meanwhile share the next refresh. */
 function followChanges(account: Parts, cache: PatientCache): void {
   const { socket, profile } = account;
   const changed: string[] = [];
-  const refresh = new RetryingTask(() => cache.refresh(changed.splice(0)));
+  const refresh = new RetryingTask(async () => {
+    await cache.refresh(changed.splice(0));
+    await new Promise((resolve) => setTimeout(resolve, REST_MS));
+  });
   const note = ({ patientId }: { patientId: string }): void => {
     changed.push(patientId);
     void refresh.run();

@@ -2,8 +2,8 @@ import { patientRoutes, type Worklist } from '@glomera/shared';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { searchRoster, worklistItems, type Roster, type WorklistItem } from '../../domain/worklist';
+import { useServerPages } from '../../session/use-server-pages';
 import { usePendingLinks } from '../links/use-pending-links';
-import { useServerPages } from './use-server-pages';
 
 const limit = 200;
 const LONGEST_NAME = 80;
@@ -44,5 +44,6 @@ export function useWorklist(typed: string): Shown {
   }, [held, answer, pending, search]);
 
   const { query, loadMore } = asksServer ? found : all;
-  return { query: all.query, items, isPartial: query.hasNextPage || query.isLoading, loadMore };
+  const isPartial = query.isLoading || (query.hasNextPage && !query.isError);
+  return { query: all.query, items, isPartial, loadMore };
 }

@@ -1,8 +1,9 @@
 import type { Route, RouteInput, RouteReply } from '@glomera/shared';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import type { z } from 'zod';
-import { routeKey } from '../../api/query-keys';
-import { useAccount } from '../../session/app-context';
+import { routeKey } from '../api/query-keys';
+import { useAccount } from './app-context';
 
 type PagedRoute = Route & { query: z.ZodType; reply: z.ZodType<{ next: string | null }> };
 
@@ -24,8 +25,12 @@ export function useServerPages<R extends PagedRoute>(
     select: pagesOf,
     ...options,
   });
-  const loadMore = (): void => {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  };
-  return { query, loadMore };
+
+  // A live refresh may be under way or cut in, so the wish is kept until its page is there.
+  const [wanted, setWanted] = useState(1);
+  const { data: { length } = [], hasNextPage, isFetching, isError, fetchNextPage } = query;
+  useEffect(() => {
+    if (length < wanted && hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [length, wanted, hasNextPage, isFetching, isError, fetchNextPage]);
+  return { query, loadMore: () => setWanted(length + 1) };
 }
