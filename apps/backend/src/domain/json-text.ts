@@ -2,5 +2,26 @@
 export class JsonText<T> {
   declare private readonly value: T;
 
-  constructor(readonly text: string) {}
+  /** Kept apart, because joining long strings copies them into memory that is slow to free. */
+  constructor(readonly parts: readonly string[]) {}
+
+  toBytes(): Buffer {
+    const length = this.parts.reduce((sum, part) => sum + Buffer.byteLength(part), 0);
+    const bytes = Buffer.allocUnsafe(length);
+    let offset = 0;
+    for (const part of this.parts) offset += bytes.write(part, offset);
+    return bytes;
+  }
+}
+
+/** A template whose values are JSON already. Nothing is escaped. */
+export function jsonText<T>(
+  literals: TemplateStringsArray,
+  ...values: (JsonText<unknown> | string | number)[]
+): JsonText<T> {
+  const parts = literals.flatMap((literal, index) => {
+    const value = values[index] ?? '';
+    return [literal, ...(value instanceof JsonText ? value.parts : [String(value)])];
+  });
+  return new JsonText(parts);
 }

@@ -1,11 +1,14 @@
 import { ApiError, type Failure } from '@glomera/shared';
 import { isOutage } from '../domain/faults';
-import { JsonText } from '../domain/json-text';
+import { jsonText, type JsonText } from '../domain/json-text';
 import type { Log } from '../domain/log';
 
 export function successJson(data: unknown): string {
-  const text = data instanceof JsonText ? data.text : JSON.stringify(data ?? null);
-  return `{"success":true,"data":${text}}`;
+  return JSON.stringify({ success: true, data: data ?? null });
+}
+
+export function successBytes(data: JsonText<unknown>): Buffer {
+  return jsonText`{"success":true,"data":${data}}`.toBytes();
 }
 
 export function failureJson(error: unknown): string {

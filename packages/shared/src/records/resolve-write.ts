@@ -36,7 +36,7 @@ function clamp(record: SyncRecord, writtenBy: Instant, decidedBy: Instant): Sync
     const regimenUpdatedAt = earlier(record.data.regimenUpdatedAt, decidedBy);
     clamped.data = { ...record.data, regimenUpdatedAt };
   } else if (isKind(record, 'dose') && record.data?.answeredAt) {
-    clamped.data = { ...record.data, answeredAt: earlier(record.data.answeredAt, decidedBy) };
+    if (record.data.answeredAt > decidedBy) clamped.data = { ...record.data, answeredAt: decidedBy };
   } else if (isKind(record, 'wellbeing') && record.data) {
     const { level, criticalAt } = record.data;
     const marked = criticalAt ?? (level === 'critical' ? record.updatedAt : null);

@@ -67,12 +67,13 @@ function hasRightId<K extends RecordKind>(
   return derived ? id === derived : LOWER_CASE_UUID.test(id);
 }
 
-/** The one check that a write passes, on the phone and again on the server. */
+/** The one check that a write passes, on the phone and again, compiled, on the server. */
 export function parseRecord(
   candidate: unknown,
   patientId: string,
+  schema = syncRecordSchema,
 ): z.ZodSafeParseResult<SyncRecord> {
-  const parsed = syncRecordSchema.safeParse(candidate);
+  const parsed = schema.safeParse(candidate);
   if (!parsed.success || hasRightId(parsed.data, patientId)) return parsed;
   const error = new z.ZodRealError([{ code: 'custom', path: ['id'], message: problem('invalid') }]);
   return { success: false, error: error as z.ZodError<SyncRecord> };

@@ -13,8 +13,15 @@ export interface Clock {
 
 export const systemClock: Clock = { now: () => Date.now() };
 
+/** Spelling a time is slow, and a batch of writes asks for the same one thousands of times. */
+const spelled = { epochMs: Number.NaN, instant: '' };
+
 export function toInstant(epochMs: number): Instant {
-  return new Date(epochMs).toISOString();
+  if (epochMs !== spelled.epochMs) {
+    spelled.instant = new Date(epochMs).toISOString();
+    spelled.epochMs = epochMs;
+  }
+  return spelled.instant;
 }
 
 /** Now, or just after `previous` if the clock is behind it: an edit outranks what it edits. */

@@ -30,8 +30,8 @@ export class AccessService {
   /** The patient, or their doctor, whose read goes into the audit log. */
   async read(caller: Caller, patientId: string, area: AuditArea): Promise<PatientScope> {
     if (caller.role === 'patient') return this.own(caller, patientId);
-    const now = toInstant(this.clock.now());
-    return grant(await this.links.audited(caller.userId, patientId, area, now));
+    const at = toInstant(this.clock.now());
+    return grant(await this.links.audited({ doctorId: caller.userId, patientId, area, at }));
   }
 
   /** Either side of the patient's active link, for what is not a read of the record. */

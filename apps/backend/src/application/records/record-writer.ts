@@ -1,5 +1,6 @@
-import { invalidInput, parseRecord, type WriteOrigin } from '@glomera/shared';
+import { invalidInput, parseRecord, syncRecordSchema, type WriteOrigin } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
+import { z } from 'zod';
 import type { Caller, PatientScope } from '../../domain/access';
 import { Clock } from '../../domain/clock';
 import {
@@ -17,6 +18,8 @@ import {
 import { AccessService } from '../access/access.service';
 import { RecordAnnouncer } from './record-announcer';
 import { RecordListeners } from './record-listeners';
+
+const compiledSchema = z.compile(syncRecordSchema);
 
 export interface Candidate {
   record: unknown;
@@ -47,7 +50,7 @@ export class RecordWriter {
   async write(caller: Caller, patientId: string, candidates: Candidate[]): Promise<Verdict[]> {
     const scope = this.access.own(caller, patientId);
     const checked = candidates.map(({ record, origin }): Write | Verdict => {
-      const { data, error } = parseRecord(record, patientId);
+      const { data, error } = parseRecord(record, patientId, compiledSchema);
       return error ? { outcome: 'refused', error: invalidInput(error) } : { record: data, origin };
     });
     const targets = groupByRecord(checked.filter((entry) => 'origin' in entry));

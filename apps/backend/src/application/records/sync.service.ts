@@ -8,7 +8,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../../domain/access';
 import { Clock } from '../../domain/clock';
-import { JsonText } from '../../domain/json-text';
+import { jsonText, type JsonText } from '../../domain/json-text';
 import {
   RecordsRepository,
   type ChangesQuery,
@@ -50,8 +50,6 @@ export class SyncService {
     );
     // Read second, so that it is never older than the records.
     const user = JSON.stringify(await this.profiles.read(caller));
-    return new JsonText(
-      `{"records":${records.text},"cursor":${cursor},"head":${head},"user":${user}}`,
-    );
+    return jsonText`{"records":${records},"cursor":${cursor},"head":${head},"user":${user}}`;
   }
 }

@@ -1,4 +1,5 @@
 import type { AuditArea } from '@glomera/shared';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { userReference, users } from '../accounts/accounts.schema';
 import { instant } from '../database/columns';
@@ -14,5 +15,6 @@ export const auditEntries = pgTable(
     area: text().$type<AuditArea>().notNull(),
     readAt: instant().notNull(),
   },
-  (table) => [index('audit_entries_patient').on(table.patientId, table.readAt)],
+  (table) => [index('audit_entries_patient').on(table.patientId, table.readAt),
+ index('audit_entries_listed').on(table.doctorId, table.readAt, table.patientId).where(sql`area = 'list'`)],
 );

@@ -37,7 +37,8 @@ function createPool(settings: Settings, log: Log): pg.Pool {
     connectionString: settings.databaseUrl,
     max: settings.databasePoolSize,
     types,
-    options: '-c TimeZone=UTC -c jit=off',
+    // Queries are short and follow indexes, which the defaults for spinning disks undervalue.
+    options: '-c TimeZone=UTC -c jit=off -c random_page_cost=1.1',
     keepAlive: true,
     idleTimeoutMillis: MINUTE_MS,
     connectionTimeoutMillis: 10 * SECOND_MS,

@@ -31,7 +31,7 @@ function entities(kind: RecordKind, ...selections: string[]): string {
   );
   return `(
     select concat('[', string_agg(concat('{"id":"', id, '","updatedAt":"',
-      ${instantText('updated_at')}, '",', substr(data::text, 2)), ','), ']')::json
+      ${instantText('updated_at')}, '",', right(data::text, -1)), ','), ']')::json
     from (
       select distinct on (sort_time, updated_at, id) * from (${selects.join(' union all ')}) found
       where data is not null order by sort_time, updated_at, id

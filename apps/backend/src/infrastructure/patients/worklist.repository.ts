@@ -1,6 +1,6 @@
 import { HOUR_MS, searchWords, toInstant, type Worklist } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
-import { JsonText } from '../../domain/json-text';
+import { jsonText, type JsonText } from '../../domain/json-text';
 import type { PageQuery } from '../../domain/paging';
 import { RANKS } from '../../domain/patients/assessment';
 import { Database } from '../database/database';
@@ -24,9 +24,8 @@ const PAGE = {
     ),
     audited as (
       insert into audit_entries (patient_id, doctor_id, area, read_at)
-      select patient_id, $1, 'list', $5 from page where not exists (
-        select from audit_entries
-        where patient_id = page.patient_id and read_at > $6 and doctor_id = $1 and area = 'list')
+      select patient_id, $1, 'list', $5 from page where patient_id not in (
+        select patient_id from audit_entries where doctor_id = $1 and read_at > $6 and area = 'list')
     )
     select count(*) as total, count(*) filter (where rank < ${RANKS.none}) as "needAttention",
       coalesce((select string_agg(summary::text, ',') from page), '') as items
@@ -54,8 +53,6 @@ export class WorklistRepository {
     const { items, total, needAttention } = rows[0] as Row;
     const end = Number(cursor) + limit;
     const next = JSON.stringify(end < total ? String(end) : null);
-    return new JsonText(
-      `{"items":[${items}],"next":${next},"total":${total},"needAttention":${needAttention}}`,
-    );
+    return jsonText`{"items":[${items}],"next":${next},"total":${total},"needAttention":${needAttention}}`;
   }
 }

@@ -1,6 +1,7 @@
 import { instantText } from '../database/columns';
 
 // Kinds and ids hold nothing that JSON escapes, so these join text without parsing any.
+// `right` drops the opening brace at once, where `substr` would count every character.
 
 /** SQL for a row of `records` as the JSON text of a `SyncRecord`. */
 export const SYNC_RECORD_JSON = `concat(
@@ -12,11 +13,11 @@ export const SYNC_RECORD_JSON = `concat(
 export function resourceJson(patientId: string, missedIfDueBy: string): string {
   return `concat(
     '{"id":"', id, '","patientId":"', ${patientId}, '","updatedAt":"', ${instantText('updated_at')},
-    '",', substr(
+    '",', right(
       case when status = 'pending' and sort_time <= ${missedIfDueBy}
         then replace(data::text, '"status":"pending"', '"status":"missed"')
         else data::text
-      end, 2))`;
+      end, -1))`;
 }
 
 /** SQL for a row of `records` as a `Versioned`. */

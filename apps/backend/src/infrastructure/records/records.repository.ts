@@ -15,7 +15,7 @@ import {
 } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
 import type { PatientScope } from '../../domain/access';
-import { JsonText } from '../../domain/json-text';
+import { jsonText, type JsonText } from '../../domain/json-text';
 import { CURSOR_SEPARATOR, readCursor, type PageQuery } from '../../domain/paging';
 import { instantText } from '../database/columns';
 import { Database, type Statement } from '../database/database';
@@ -51,22 +51,23 @@ const WINDOW = {
   text: `${ENTITIES} and sort_time >= $3 and sort_time < $4 order by sort_time, id`,
 };
 
+const NEWEST_FIRST = `
+  from records
+  where patient_id = $1::text::uuid and kind = $2 and sort_time >= $3 and sort_time < $4
+    and sort_time <= $5 and (sort_time < $5 or id <= $6) and starts_with(id, $7) is true
+  order by sort_time desc, id desc`;
+
+// The cursor names the first record of the next page, which only a full page looks for.
 const PAGE = {
   name: 'record_page',
   text: `
     select
-      string_agg(${resourceJson('$1::text', '$9')}, ',') filter (where position <= $8) as items,
-      case when count(*) > $8 then
-        min(${instantText('sort_time')} || '${CURSOR_SEPARATOR}' || id) filter (where position = $8)
-      end as next
-    from (
-      select *, row_number() over () as position from (
-        select id, updated_at, sort_time, status, data from records
-        where patient_id = $1::text::uuid and kind = $2 and sort_time >= $3 and sort_time < $4
-          and sort_time <= $5 and (sort_time < $5 or id < $6) and starts_with(id, $7) is true
-        order by sort_time desc, id desc limit $8::int + 1
-      ) ordered
-    ) page`,
+      string_agg(${resourceJson('$1::text', '$9')}, ',') as items,
+      case when count(*) = $8 then (
+        select ${instantText('sort_time')} || '${CURSOR_SEPARATOR}' || id
+        from (select sort_time, id ${NEWEST_FIRST} offset $8 limit 1) following
+      ) end as next
+    from (select id, updated_at, sort_time, status, data ${NEWEST_FIRST} limit $8) page`,
 };
 
 // The head and the records come from one snapshot, so the cursor never passes an unseen change.
@@ -124,7 +125,7 @@ export class RecordsRepository {
       query.limit,
       toInstant(now - MISSED_AFTER_MS),
     ]);
-    return new JsonText(`{"items":[${page?.items ?? ''}],"next":${JSON.stringify(page?.next)}}`);
+    return jsonText`{"items":[${page?.items ?? ''}],"next":${JSON.stringify(page?.next)}}`;
   }
 
   /** Also notes that the patient synced. */
@@ -135,7 +136,7 @@ export class RecordsRepository {
       head: number;
     }>(CHANGES, [scope.patientId, query.after, query.limit, query.since, DAILY_KINDS, now]);
     const { items, cursor = 0, head = 0 } = page ?? {};
-    return { records: new JsonText(`[${items ?? ''}]`), cursor, head };
+    return { records: jsonText`[${items ?? ''}]`, cursor, head };
   }
 
   private async entities<K extends RecordKind>(

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { ApiError, LIMITS, MINUTE_MS } from '@glomera/shared';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { LogController, type FastifyInstance, type FastifyReply } from 'fastify';
+import { JsonText } from '../../domain/json-text';
 import type { Settings } from '../../settings';
-import { failureJson, successJson } from '../envelope';
+import { failureJson, successBytes, successJson } from '../envelope';
 import { JSON_TYPE, sendFailure } from './failure.filter';
 import { logRequest, type LogStream } from './logging';
 
@@ -15,10 +16,14 @@ const PROTECTIVE_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
+function serialize(payload: unknown, status: number): string | Buffer {
+  if (status >= 400) return failureJson(payload);
+  return payload instanceof JsonText ? successBytes(payload) : successJson(payload);
+}
+
 function useEnvelope(fastify: FastifyInstance): void {
-  fastify.setReplySerializer((payload, status) =>
-    status < 400 ? successJson(payload) : failureJson(payload),
-  );
+  // Fastify sends a serializer's bytes as they are, though its types name only strings.
+  fastify.setReplySerializer((payload, status) => serialize(payload, status) as string);
   // A handler that returns nothing bypasses the serializer.
   fastify.addHook('onSend', (request, reply, payload, done) => {
     if (payload !== undefined || !request.routeOptions.config.route) return done(null, payload);
