@@ -56,6 +56,15 @@ export function chatContract(server: Subject) {
     expect(rest).toMatchObject({ lastSeenId: 7, thread: { lastChangeId: 7, unread: 2 } });
   });
 
+  it('keeps a deletion that overtook its message or instruction', async () => {
+    const { doctor, threadId } = await server.linkedPair();
+    const id = randomUUID();
+    const deleted = await doctor.call(messageRoutes.remove, { params: { threadId, id } });
+    expect(deleted).toMatchObject({ body: '', deletedAt: server.clock.instant() });
+    expect(await say(doctor, threadId, 'Late', id)).toEqual(deleted);
+    expect(await instruct(doctor, threadId, { id })).toEqual(deleted);
+  });
+
   it('counts an acknowledgement for the revision that it names, and no other', async () => {
     const { patient, doctor, threadId } = await server.linkedPair();
     const [patients, doctors] = [await patient.connect(), await doctor.connect()];

@@ -47,7 +47,11 @@ describe('the outbox', () => {
     await vault.write((transaction) => chat.saveDraft(transaction, threadId, 'One more th'));
 
     await phone.restart();
-    const expected = [{ instruction: { status: 'acknowledged' } }, { body: 'Typo' }];
+    const expected = [
+      { instruction: { status: 'acknowledged' } },
+      { body: 'Typo' },
+      { body: '', deletedAt: api.clock.instant() },
+    ];
     expect(await shownOn(phone, threadId)).toMatchObject(expected);
     expect(await drafts.get(phone.account.vault)).toEqual({ [threadId]: 'One more th' });
     phone.goOnline();

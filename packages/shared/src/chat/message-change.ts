@@ -26,6 +26,8 @@ export interface ChangeContext {
 
 type Change<A extends MessageChange['action']> = Extract<MessageChange, { action: A }>;
 
+const BLANK: MessageContent = { body: '', attachmentId: null, trends: null };
+
 export function newMessage(
   id: string,
   { body, attachmentId, trends }: MessageContent,
@@ -83,8 +85,7 @@ function instruct({ id, content }: Change<'instruct'>, context: ChangeContext): 
     ackAt: null,
     withdrawnAt: null,
   };
-  const carrier = newMessage(id, { body: '', attachmentId: null, trends: null }, context);
-  return post(carrier, instruction, context);
+  return post(newMessage(id, BLANK, context), instruction, context);
 }
 
 /** An edit that the held copy has overtaken is a repeat, or lost to another device's. */
@@ -136,9 +137,11 @@ function resolve(held: Message | null, change: MessageChange, context: ChangeCon
   if (held && held.senderId !== context.actorId) throw new ApiError('not_your_message');
   if (change.action === 'send') return held ?? newMessage(change.id, change.content, context);
   if (change.action === 'instruct') return held ?? instruct(change, context);
+  // A deletion can overtake its message. It takes the id, so the message then counts as a repeat.
+  if (change.action === 'delete')
+    return remove(held ?? newMessage(change.id, BLANK, context), context);
   if (!held) throw new ApiError('not_found');
-  if (change.action === 'edit') return edit(held, change, context.at);
-  return change.action === 'amend' ? amend(held, change, context) : remove(held, context);
+  return change.action === 'edit' ? edit(held, change, context.at) : amend(held, change, context);
 }
 
 /**

@@ -110,9 +110,8 @@ export class ChatSender {
   private settleRefusal(entry: OutboxEntry<UnsentChange>, { code }: ApiError): Promise<void> {
     const { change, context } = entry.payload;
     if (code === 'not_linked') return this.parts.fetcher.drop(context.threadId);
-    const wasNeverSent = change.action === 'delete' && code === 'not_found';
     return this.parts.vault.write(async (transaction) => {
-      if (wasNeverSent || change.action === 'read') return this.clear(transaction, [entry]);
+      if (change.action === 'read') return this.clear(transaction, [entry]);
       await this.outbox.refuse(transaction, entry.revision, code);
       this.showChange(transaction, entry.payload);
     });
