@@ -63,6 +63,15 @@ describe('devices', () => {
     expect(await devicesOf(phone)).toHaveLength(1);
   });
 
+  it('lists a phone once after it has signed in again', async () => {
+    const [earlier, stranger] = [await api.signUp('patient'), await api.signUp('patient')];
+    const phone = await earlier.anotherDevice();
+    for (const { tokens } of [stranger, phone, earlier])
+      await phone.call(deviceRoutes.forgetEarlier, { body: tokens });
+    expect(await devicesOf(phone)).toMatchObject([{ isCurrent: true }]);
+    expect(await refresh(stranger)).toBeNull();
+  });
+
   it('signs out all others, also those that must sign in again', async () => {
     const phone = await api.signUp('doctor');
     const others = [await phone.anotherDevice(), await phone.anotherDevice()];

@@ -1,4 +1,11 @@
-import { authRoutes, SECOND_MS, type SignedIn, type Tokens, type User } from '@glomera/shared';
+import {
+  authRoutes,
+  deviceRoutes,
+  SECOND_MS,
+  type SignedIn,
+  type Tokens,
+  type User,
+} from '@glomera/shared';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { HttpClient } from '../api/http-client';
@@ -68,7 +75,10 @@ export class Session<Account extends CoreAccount> {
     return this.turn.runExclusive(async () => {
       const { account } = this.state.getState();
       if (account?.profile.user.getState().id === user.id) {
+        const body = { refreshToken: this.heldSignIn?.tokens.refreshToken ?? '' };
         await this.saveSignIn({ tokens });
+        // If this fails, the phone is merely listed twice among the user's devices.
+        account.api.call(deviceRoutes.forgetEarlier, { body }).catch(() => undefined);
         account.socket.drop();
         account.socket.open();
         void account.sync.run();

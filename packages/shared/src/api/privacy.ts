@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { daySchema, idSchema, instantSchema } from '../primitives';
 import { RECORD_KINDS } from '../records/kinds';
-import { emailCodeSchema, newPasswordSchema, passwordSchema } from './auth';
+import { authRoutes, emailCodeSchema, newPasswordSchema, passwordSchema } from './auth';
 import { pageQuerySchema, pageSchema, type Route } from './route';
 
 const deviceSchema = z.object({
@@ -60,6 +60,13 @@ export const deviceRoutes = {
     method: 'POST',
     path: '/me/devices/sign-out-others',
     summary: 'Sign out every device but this one',
+    reply: z.null(),
+  },
+  forgetEarlier: {
+    method: 'POST',
+    path: '/me/devices/forget-earlier',
+    summary: 'After signing in again, drop the earlier sign-in of this device from the list',
+    body: authRoutes.refresh.body,
     reply: z.null(),
   },
 } satisfies Record<string, Route>;

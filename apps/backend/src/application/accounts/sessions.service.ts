@@ -83,6 +83,11 @@ export class SessionsService {
     await this.realtime.disconnect({ userId, only: sessionId });
   }
 
+  forgetEarlier({ userId, sessionId }: Caller, refreshToken: string): Promise<void> {
+    const token = this.signer.readRefreshToken(refreshToken);
+    return this.sessions.removeEarlier({ userId, except: sessionId }, token);
+  }
+
   /** The devices get `session_expired`: they sign in again, and keep their data. */
   async lock(devices: Devices): Promise<void> {
     await this.sessions.lock(devices);

@@ -116,6 +116,12 @@ export class SessionsRepository {
     await this.database.orm.delete(sessions).where(among(devices));
   }
 
+  async removeEarlier(devices: Devices, { familyHash }: RefreshToken): Promise<void> {
+    await this.database.orm
+      .delete(sessions)
+      .where(and(among(devices), eq(sessions.familyHash, familyHash)));
+  }
+
   /** Gives the number of devices that were revoked. */
   async revoke(devices: Devices, { orm }: Queries = this.database): Promise<number> {
     const { rowCount } = await orm.execute(sql`

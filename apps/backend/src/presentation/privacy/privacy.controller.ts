@@ -1,17 +1,19 @@
 import { deviceRoutes, privacyRoutes } from '@glomera/shared';
 import { Controller, Ip } from '@nestjs/common';
+import { SessionsService } from '../../application/accounts/sessions.service';
 import { DeletionService } from '../../application/privacy/deletion.service';
 import { RecordViewsService } from '../../application/privacy/record-views.service';
 import { SignInsService } from '../../application/privacy/sign-ins.service';
 import { Endpoint, Input, type Call, type Reply } from '../http/endpoint';
 
-const { list, signOut, signOutOthers } = deviceRoutes;
+const { list, signOut, signOutOthers, forgetEarlier } = deviceRoutes;
 const { changePassword, recordViews, deleteAccount } = privacyRoutes;
 
 @Controller()
 export class PrivacyController {
   constructor(
     private readonly signIns: SignInsService,
+    private readonly sessions: SessionsService,
     private readonly views: RecordViewsService,
     private readonly deletion: DeletionService,
   ) {}
@@ -29,6 +31,13 @@ export class PrivacyController {
   @Endpoint(signOutOthers)
   signOutOthers(@Input() { caller }: Call<typeof signOutOthers>): Reply<typeof signOutOthers> {
     return this.signIns.signOutOthers(caller);
+  }
+
+  @Endpoint(forgetEarlier)
+  forgetEarlier(
+    @Input() { caller, body }: Call<typeof forgetEarlier>,
+  ): Reply<typeof forgetEarlier> {
+    return this.sessions.forgetEarlier(caller, body.refreshToken);
   }
 
   @Endpoint(changePassword)

@@ -30,7 +30,7 @@ export const privacy = {
     unnamed: 'Unnamed device',
     lastActive: 'Last active: {{when}}',
     signedIn: 'Signed in on {{day}}',
-    expired: 'Must sign in again, but still holds your data',
+    expired: 'Must sign in again, but may still hold your data',
     advice: 'Tap a device to sign it out. If you do not know it, change your password too.',
     signOut: 'Sign out',
     signOutAll: 'Sign out all other devices',
