@@ -52,6 +52,7 @@ tour("the doctor's list and a patient's overview", async ({ clinic, story, shoot
 
   const rows = page.getByTestId('patient-row');
   await expect(rows).toHaveCount(3);
+  await expect(text(page, t('patients.more', { count: 1 }))).toBeVisible();
   await expect(button(page, t('links.request.accept'))).toBeVisible();
   await shoot(page, 'patients');
 

@@ -27,6 +27,7 @@ export function EgfrChartCard({ results, from, to, raised }: Props): ReactNode {
       <Chart
         label={t('egfr.name')}
         unit={t('egfr.unit')}
+        caption={t('egfr.name')}
         points={points}
         bands={STAGE_BANDS}
         axis={EGFR_AXIS}

@@ -2,7 +2,6 @@ import {
   isDoseChangeApplied,
   medicationStatusOn,
   newestDoseOrders,
-  totalDoses,
   type Medication,
   type PeriodCounts,
 } from '@glomera/shared';
@@ -19,6 +18,7 @@ import type { PatientProps } from './routed-patient';
 import { usePatientInstructions } from './use-patient-instructions';
 
 const PERIODS = [7, 30, 90] as const;
+const OUTCOMES = ['taken', 'missed', 'skipped'] as const;
 const GROUPS = ['critical', 'other', 'ended'] as const;
 
 export function MedsPart({ patient }: PatientProps): ReactNode {
@@ -42,11 +42,13 @@ export function MedsPart({ patient }: PatientProps): ReactNode {
 
   function row({ medication, counts }: (typeof medications)[number]): ReactNode {
     const order = orders.find(({ doseChange }) => doseChange.medicationId === medication.id);
+    const tally = OUTCOMES.flatMap((outcome) => {
+      const number = counts[days][outcome];
+      return number > 0 ? t(`overview.meds.${outcome}`, { number }) : [];
+    });
     return (
       <MedicationRow key={medication.id} {...{ medication, today, days }} counts={counts[days]}>
-        {totalDoses(counts[days]) > 0 && (
-          <Text variant="detail">{t('overview.meds.counts', counts[days])}</Text>
-        )}
+        {tally.length > 0 && <Text variant="detail">{tally.join(' · ')}</Text>}
         {!!medication.notes && <Text variant="detail">{medication.notes}</Text>}
         {order && !isDoseChangeApplied(order, medication, today) && (
           <Badge tone="watch" label={t(`overview.meds.order.${order.status}`)} />

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { useUser } from '../../session/app-context';
 import { useServerPages } from '../../session/use-server-pages';
-import { RangePicker, rangeStart, type Range } from '../../ui/chart/range-picker';
+import { RangePicker, rangeReaching, rangeStart } from '../../ui/chart/range-picker';
 import { EmptyState } from '../../ui/empty-state';
 import { Loadable } from '../../ui/loadable';
 import { Row } from '../../ui/row';
@@ -76,9 +76,9 @@ function PatientEgfrScreen({ patient }: PatientProps): ReactNode {
   );
 }
 
-function Trend({ patient: { patientId, today, timeZone } }: PatientProps): ReactNode {
+function Trend({ patient: { patientId, today, timeZone, egfrResults } }: PatientProps): ReactNode {
   const { t } = useTranslation();
-  const [range, setRange] = useState<Range>('year');
+  const [range, setRange] = useState(rangeReaching(egfrResults[0]?.sampleDate ?? today, today));
   const from = rangeStart(range, today);
   const query = usePatientRecords('egfr', patientId, { from: from && startOfDay(from, timeZone) });
   const data = useMemo(() => query.data && [...query.data].reverse(), [query.data]);

@@ -68,7 +68,7 @@ export function CreatinineTile({ patient: { egfrResults, today }, onPress }: Pro
     <Tile
       label={t('egfr.calculator.creatinine')}
       value={latest ? text.creatinine(latest.creatinineMgdl) : null}
-      detail={latest ? `${unit} · ${text.day(latest.sampleDate)}` : t('overview.tiles.noResult')}
+      detail={latest ? `${unit}\n${text.day(latest.sampleDate)}` : t('overview.tiles.noResult')}
       onPress={onPress}
     />
   );

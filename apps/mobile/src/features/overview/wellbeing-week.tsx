@@ -48,7 +48,7 @@ export function WellbeingWeek(props: PatientProps & { onPress: () => void }): Re
                 <View key={day} className="flex-1 gap-1">
                   <View
                     className="h-10 items-center justify-center rounded-control"
-                    style={{ backgroundColor: colors[tones[tone].fill] }}
+                    style={{ backgroundColor: colors[level ? tones[tone].fill : 'page'] }}
                   >
                     <Icon icon={icon} color={tones[tone].text} />
                   </View>

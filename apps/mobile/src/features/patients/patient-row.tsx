@@ -38,7 +38,7 @@ export const PatientRow = memo(function PatientRow({ patient }: { patient: Patie
         {!isCramped && <Avatar name={displayName} />}
         <View className="flex-1 justify-center gap-1">
           <View className="flex-row items-center gap-2">
-            <Text variant="strong" className="flex-1">
+            <Text variant="strong" className="min-w-0 flex-1">
               {displayName}
             </Text>
             <Icon icon={ChevronRight} />

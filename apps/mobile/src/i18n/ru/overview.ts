@@ -45,7 +45,9 @@ export const overview: Russian<'overview'> = {
     critical: 'Жизненно важные',
     other: 'Остальные',
     ended: 'Завершённые',
-    counts: 'Принято: {{taken}} · не принято: {{missed}} · пропущено: {{skipped}}',
+    taken: 'Принято: {{number}}',
+    missed: 'Не принято: {{number}}',
+    skipped: 'Пропущено: {{number}}',
     order: {
       open: 'Новая доза ещё не подтверждена',
       acknowledged: 'Новая доза подтверждена, но ещё не применена',
@@ -56,7 +58,7 @@ export const overview: Russian<'overview'> = {
   troughs: {
     variability: 'Вариабельность',
     timeInRange: 'Время в цели',
-    window: 'Остаточных концентраций за {{days}} дней: {{number}}.',
+    window: 'Проб до приёма за {{days}} дней: {{number}}.',
     needs: 'Для вариабельности нужны три, для времени в цели — две и заданная цель.',
   },
   target: {

@@ -19,6 +19,8 @@ interface Props<Point extends ChartPoint> extends ChartData<Point> {
   /** What is charted, for the spoken summary. */
   label: string;
   unit: string;
+  /** Stands beside the value in place of the unit, for a chart with no title. */
+  caption?: string;
   /** A point's value in words, where the plain number won't do: `<2`, `120/80`, `Good`. */
   valueText?: (point: Point) => string;
   /** Shown at the end of the line above the chart, such as a `Badge`. */
@@ -28,7 +30,14 @@ interface Props<Point extends ChartPoint> extends ChartData<Point> {
 /** The value of the latest or the tapped point, over the chart. No points draw nothing. */
 export function Chart<Point extends ChartPoint>(props: Props<Point>): ReactNode {
   const format = useFormat();
-  const { label, unit, aside, valueText = ({ value }) => format.number(value), ...data } = props;
+  const {
+    label,
+    unit,
+    caption = unit,
+    aside,
+    valueText = ({ value }) => format.number(value),
+    ...data
+  } = props;
   const today = useToday();
   const summary = useSpokenSummary(`${label}, ${unit}`, data.points, valueText);
   const [tapped, setTapped] = useState<{ index: number; at: string }>();
@@ -44,7 +53,7 @@ export function Chart<Point extends ChartPoint>(props: Props<Point>): ReactNode 
       <View className="flex-row flex-wrap items-center gap-x-2.5">
         <Text variant="value">{valueText(chosen)}</Text>
         <Text variant="detail" className="grow basis-1/3">
-          {[unit, format.dayShort(chosen.at, today) + time].filter(Boolean).join(' · ')}
+          {[caption, format.dayShort(chosen.at, today) + time].filter(Boolean).join(' · ')}
         </Text>
         {aside?.(chosen)}
       </View>
