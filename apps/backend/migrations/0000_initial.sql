@@ -194,6 +194,7 @@ ALTER TABLE "tacrolimus_targets" ADD CONSTRAINT "tacrolimus_targets_patient_id_u
 ALTER TABLE "record_heads" ADD CONSTRAINT "record_heads_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_patient" ON "audit_entries" USING btree ("patient_id","read_at");--> statement-breakpoint
+CREATE INDEX "audit_entries_listed" ON "audit_entries" USING btree ("doctor_id","read_at","patient_id") WHERE area = 'list';--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("email") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "attachments_owner" ON "attachments" USING btree ("owner_id","lab_id");--> statement-breakpoint
