@@ -1,7 +1,7 @@
 import {
-  addDays,
   dailyDoseChanges,
   daySortTime,
+  doseHistoryStart,
   recordRoutes,
   TACROLIMUS,
   type DailyDoseChange,
@@ -21,9 +21,6 @@ import type { TrendProps } from '../labs/trend-card';
 import type { PatientProps } from './routed-patient';
 import { TroughFigures } from './trough-figures';
 import { fetchWindow, usePatientRecords } from './use-patient-records';
-
-/** Enough to know the dose that a change on the chart's first day was a change from. */
-const DAYS_OF_LEAD_IN = 15;
 
 interface TargetProps extends PatientProps {
   onSetTarget: () => void;
@@ -58,7 +55,7 @@ export function LabTrend(
 function useDoseChanges(patient: PatientOverview, since?: Day): DailyDoseChange[] | undefined {
   const { api } = useAccount();
   const { patientId, medications } = patient;
-  const from = since && daySortTime(addDays(since, -DAYS_OF_LEAD_IN));
+  const from = doseHistoryStart(since);
   const changesOf = medications.flatMap(({ medication: { id, substance } }) =>
     substance === TACROLIMUS ? id : [],
   );

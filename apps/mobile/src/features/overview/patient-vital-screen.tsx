@@ -1,20 +1,17 @@
-import { startOfDay, VITAL_TYPES } from '@glomera/shared';
-import { useLocalSearchParams } from 'expo-router';
+import { startOfDay } from '@glomera/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { RangePicker, rangeStart, type Range } from '../../ui/chart/range-picker';
 import { EmptyState } from '../../ui/empty-state';
 import { Loadable } from '../../ui/loadable';
 import { List } from '../../ui/screen/list';
 import { Screen } from '../../ui/screen/screen';
+import { useRoutedVitalType } from '../vitals/use-routed-vital-type';
 import { VitalCard } from '../vitals/vital-card';
 import { VITAL_ICONS } from '../vitals/vital-icons';
 import { VitalRow } from '../vitals/vital-row';
 import { RoutedPatient, type PatientProps } from './routed-patient';
 import { usePatientRecords } from './use-patient-records';
-
-const typeSchema = z.enum(VITAL_TYPES).catch('pressure');
 
 export function PatientVitalRoute(): ReactNode {
   return <RoutedPatient screen={PatientVitalScreen} />;
@@ -23,7 +20,7 @@ export function PatientVitalRoute(): ReactNode {
 function PatientVitalScreen({ patient }: PatientProps): ReactNode {
   const { patientId, displayName, today, timeZone } = patient;
   const { t } = useTranslation();
-  const type = typeSchema.parse(useLocalSearchParams().type);
+  const type = useRoutedVitalType();
   const [range, setRange] = useState<Range>('quarter');
   const from = rangeStart(range, today);
   const query = usePatientRecords('vital', patientId, { from: from && startOfDay(from, timeZone) });

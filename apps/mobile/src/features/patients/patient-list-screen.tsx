@@ -49,7 +49,6 @@ export function PatientListScreen(): ReactNode {
             renderItem={(item) => <Item item={item} />}
             onEndReached={loadMore}
             onEndReachedThreshold={3}
-            keyboardDismissMode="on-drag"
             header={
               hasAnyone && (
                 <SearchField label={t('patients.search')} value={search} onChange={setSearch} />
