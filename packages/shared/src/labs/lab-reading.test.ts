@@ -140,6 +140,7 @@ it.each<[Measure, string, string, Unit?]>([
   ['wbc', '6200', problem('count_per_microlitre', { value: 6.2 })],
   ['platelets', '250 000', problem('count_per_microlitre', { value: 250 })],
   ['platelets', '1,200', problem('ambiguous_thousands', { whole: '1200', decimal: '1.2' })],
+  ['platelets', '1.200', 'not_whole'],
   ['tacrolimus', '124', problem('missing_separator', { min: 0, max: 100 })],
   ['tacrolimus', '7,4,1', 'several_separators'],
   ['tacrolimus', '5-10', 'not_a_number'],

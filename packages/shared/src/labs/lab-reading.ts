@@ -70,6 +70,8 @@ function readNumber(measure: Measure, text: string, unit: Unit): Reading<number>
   const mayBeThousands = Number(text.replace(',', '')) <= boundsOf(measure, unit).max;
   const reading = readDecimal(text, { mayBeThousands });
   if ('problem' in reading) return reading;
+  // No analyser counts platelets to three places, so that point marks thousands.
+  if (measure === 'platelets' && /^1\.\d{3}$/.test(text)) return { problem: problem('not_whole') };
   const isPerLitre = measure === 'specificGravity' && reading.value >= 1000;
   const value = isPerLitre ? reading.value / 1000 : reading.value;
   const message = measureProblem(measure, value, unit);

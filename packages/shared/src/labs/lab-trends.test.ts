@@ -1,6 +1,12 @@
 import { expect, it } from 'vitest';
-import { sampleLab } from '../../test/sample-lab';
+import { labResultSchema } from '../records/lab-result';
 import { labTrend } from './lab-trends';
+
+const sampleLab = (fields: object) => ({
+  ...labResultSchema.parse({ type: 'tacrolimus', takenAt: '2027-03-01', ...fields }),
+  id: '',
+  updatedAt: '',
+});
 
 it('charts sheets of two countries oldest first, in the unit of the newest', () => {
   const labs = [

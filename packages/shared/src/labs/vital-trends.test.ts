@@ -1,5 +1,5 @@
-import { vitalSchema } from '@glomera/shared';
 import { expect, it } from 'vitest';
+import { vitalSchema } from '../records/vital';
 import { vitalTrend } from './vital-trends';
 
 const newestFirst = [
