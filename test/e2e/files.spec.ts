@@ -130,4 +130,11 @@ test('each file that cannot be added is named with its cause, and the rest stay'
   await button(page, 'Remove file 10').click();
   await button(page, 'Save').click();
   await expect(text(page, 'Done')).toHaveCount(9);
+
+  await button(page, 'Photo 1, Done').click();
+  await dialog(page).getByRole('img', { name: 'Photo 1' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(20, 450, { steps: 4 });
+  await page.mouse.up();
+  await expect(dialog(page)).toContainText(/2 of 9.*page 1\.pdf/);
 });

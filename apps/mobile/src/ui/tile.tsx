@@ -13,9 +13,10 @@ interface Props {
   /** Say the same in `detail`. */
   tone?: Severity;
   onPress?: () => unknown;
+  children?: ReactNode;
 }
 
-export function Tile({ label, value, detail, tone, onPress }: Props): ReactNode {
+export function Tile({ label, value, detail, tone, onPress, children }: Props): ReactNode {
   const color = tone ? tones[tone].text : 'ink';
   return (
     <Card onPress={onPress} className={useLargeText() ? 'w-full' : 'grow basis-2/5'}>
@@ -24,6 +25,7 @@ export function Tile({ label, value, detail, tone, onPress }: Props): ReactNode 
         {value ?? DASH}
       </Text>
       {!!detail && <Text variant="detail">{detail}</Text>}
+      {children}
     </Card>
   );
 }

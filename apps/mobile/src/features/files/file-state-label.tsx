@@ -11,7 +11,7 @@ import { Text } from '../../ui/text';
 import type { FileStatus } from './use-file';
 
 const ICONS = { queued: Clock, done: Check, failed: CloudOff };
-const STRIP = 'absolute inset-x-0 bottom-0 flex-row items-center gap-1.5 bg-page px-2 py-1';
+const STRIP = 'flex-row items-center gap-1.5 bg-page px-2 py-1';
 
 /** How far a file of this device has got, along the foot of its thumbnail. */
 export function FileStateLabel({ state, percent = 0 }: FileStatus): ReactNode {
@@ -23,7 +23,9 @@ export function FileStateLabel({ state, percent = 0 }: FileStatus): ReactNode {
         <View className="flex-1">
           <ProgressBar value={percent / 100} />
         </View>
-        <Text variant="captionStrong">{format.percent(percent)}</Text>
+        <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
+          {format.percent(percent)}
+        </Text>
       </View>
     );
   }
@@ -31,7 +33,12 @@ export function FileStateLabel({ state, percent = 0 }: FileStatus): ReactNode {
   return (
     <View className={STRIP}>
       <Icon icon={ICONS[state]} size={14} color={state === 'done' ? 'brand' : 'ink'} />
-      <Text variant="captionStrong" color={state === 'done' ? 'brand' : 'ink'} className="shrink">
+      <Text
+        variant="captionStrong"
+        color={state === 'done' ? 'brand' : 'ink'}
+        maxFontSizeMultiplier={1.3}
+        className="shrink"
+      >
         {t(`files.state.${state}`)}
       </Text>
     </View>

@@ -52,7 +52,7 @@ export function FileThumbnail({ id, size = 180, among = [id], snug }: Props): Re
           source={source}
           recyclingKey={id}
           cachePolicy="none"
-          alt=""
+          accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
       );
@@ -77,11 +77,11 @@ export function FileThumbnail({ id, size = 180, among = [id], snug }: Props): Re
         disabled={pdf.isPending}
         onPress={open}
         className={cx(
-          'w-full items-center justify-center overflow-hidden rounded-control border border-divider bg-page',
-          snug && isPdf(file) ? 'min-h-24 pt-4' : 'aspect-[5/4]',
+          'w-full overflow-hidden rounded-control border border-divider bg-page',
+          snug && isPdf(file) ? 'min-h-24' : 'aspect-[5/4]',
         )}
       >
-        {face()}
+        <View className="grow items-center justify-center">{face()}</View>
         <FileStateLabel {...status} />
       </Press>
       {refusal && (
@@ -111,8 +111,8 @@ export function FileThumbnail({ id, size = 180, among = [id], snug }: Props): Re
 
 function Placeholder({ icon, text }: { icon: Glyph; text: string }): ReactNode {
   return (
-    <View className="max-w-full items-center gap-1 px-2 pb-5">
-      <Icon icon={icon} size={28} color="brand" />
+    <View className="max-w-full items-center gap-1 px-2">
+      <Icon icon={icon} size={24} color="brand" />
       <Text
         variant="caption"
         numberOfLines={2}

@@ -4,7 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileText from 'lucide-react-native/icons/file-text';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useReducer, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,7 +28,7 @@ interface Props {
 export function FileViewer({ ids, first, onOpenPdf, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const [turns, setTurns] = useState(0);
+  const [turns, turn] = useReducer((sum: number, pages: number) => sum + pages, 0);
   const id = ids.at((ids.indexOf(first) + turns) % ids.length) ?? first;
   const title = t('files.position', { number: ids.indexOf(id) + 1, total: ids.length });
 
@@ -60,25 +60,31 @@ export function FileViewer({ ids, first, onOpenPdf, onClose }: Props): ReactNode
               variant="header"
               icon={ChevronLeft}
               label={t('files.previous')}
-              onPress={() => setTurns(turns - 1)}
+              onPress={() => turn(-1)}
             />
             <IconButton
               variant="header"
               icon={ChevronRight}
               label={t('files.next')}
-              onPress={() => setTurns(turns + 1)}
+              onPress={() => turn(1)}
             />
           </>
         )}
       </View>
       <View className="flex-1 justify-center bg-page" style={{ paddingBottom: bottom }}>
-        <Page key={id} id={id} number={ids.indexOf(id) + 1} onOpenPdf={openPdf} />
+        <Page key={id} id={id} number={ids.indexOf(id) + 1} onOpenPdf={openPdf} onTurn={turn} />
       </View>
     </Layer>
   );
 }
 
-function Page(props: Pick<Props, 'onOpenPdf'> & { id: string; number: number }): ReactNode {
+interface PageProps extends Pick<Props, 'onOpenPdf'> {
+  id: string;
+  number: number;
+  onTurn: (pages: number) => void;
+}
+
+function Page(props: PageProps): ReactNode {
   const { t } = useTranslation();
   const { file, state, retry } = useFile(props.id);
   const photo = usePhotoUri(file);
@@ -94,7 +100,13 @@ function Page(props: Pick<Props, 'onOpenPdf'> & { id: string; number: number }):
   }
   return (
     <Loadable query={photo} skeleton={[320]}>
-      {(uri) => <ZoomablePhoto uri={uri} label={t('files.photo', { number: props.number })} />}
+      {(uri) => (
+        <ZoomablePhoto
+          uri={uri}
+          label={t('files.photo', { number: props.number })}
+          onTurn={props.onTurn}
+        />
+      )}
     </Loadable>
   );
 }

@@ -2,9 +2,11 @@ import { useMemo } from 'react';
 import type { LayoutChangeEvent, ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 const MOST_ZOOM = 8;
 const DOUBLE_TAP_ZOOM = 3;
+const LEAST_SWIPE = 64;
 
 export interface Zoom {
   gesture: ComposedGesture;
@@ -13,8 +15,8 @@ export interface Zoom {
   zoomBy(factor: number): void;
 }
 
-/** Pinch, drag and double tap, which never move the picture out of its frame. */
-export function useZoom(): Zoom {
+/** Pinch, drag and double tap keep the picture in its frame. Unzoomed, a swipe turns the page. */
+export function useZoom(onTurn: (pages: number) => void): Zoom {
   const frame = useSharedValue({ width: 0, height: 0 });
   const view = useSharedValue({ scale: 1, x: 0, y: 0, isSmooth: false });
 
@@ -62,6 +64,13 @@ export function useZoom(): Zoom {
           const { scale, x, y } = view.get();
           show(scale, x + changeX, y + changeY, false);
         }),
+      Gesture.Pan()
+        .maxPointers(1)
+        .onEnd(({ translationX, translationY }, isComplete) => {
+          const isSideways = Math.abs(translationX) > Math.max(LEAST_SWIPE, Math.abs(translationY));
+          if (isComplete && isSideways && view.get().scale === 1)
+            scheduleOnRN(onTurn, -Math.sign(translationX));
+        }),
       Gesture.Tap()
         .numberOfTaps(2)
         .maxDistance(24)
@@ -76,7 +85,7 @@ export function useZoom(): Zoom {
       zoomBy: (factor: number) =>
         zoomAt(factor, frame.get().width / 2, frame.get().height / 2, true),
     };
-  }, [frame, view]);
+  }, [frame, view, onTurn]);
 
   return { ...controls, style };
 }

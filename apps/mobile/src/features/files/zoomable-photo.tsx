@@ -1,3 +1,4 @@
+import { palettes } from '@glomera/shared';
 import { Image } from 'expo-image';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -10,12 +11,20 @@ import { IconButton } from '../../ui/icon-button';
 import { useZoom } from './use-zoom';
 
 const FILL = { flex: 1 };
+/** In either theme: beside a pale page the greys of a scan are hard to tell apart. */
+const DARK_SURROUND = { backgroundColor: palettes.dark.page };
 
-export function ZoomablePhoto({ uri, label }: { uri: string; label: string }): ReactNode {
+interface Props {
+  uri: string;
+  label: string;
+  onTurn: (pages: number) => void;
+}
+
+export function ZoomablePhoto({ uri, label, onTurn }: Props): ReactNode {
   const { t } = useTranslation();
-  const { gesture, style, onLayout, zoomBy } = useZoom();
+  const { gesture, style, onLayout, zoomBy } = useZoom(onTurn);
   return (
-    <View className="flex-1">
+    <View className="flex-1" style={DARK_SURROUND}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} className="flex-1 overflow-hidden" onLayout={onLayout}>
           <Animated.View style={[FILL, style]}>

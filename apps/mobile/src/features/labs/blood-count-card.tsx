@@ -1,6 +1,7 @@
 import { labTrend, scaleOf, type LabResult } from '@glomera/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { axisStart } from '../../domain/axis-start';
 import { useLocale } from '../../i18n/locale';
 import { Chart } from '../../ui/chart/chart';
 import { Segmented } from '../../ui/segmented';
@@ -35,6 +36,7 @@ export function BloodCountCard(props: TrendProps & { labs: readonly LabResult[] 
       {unit && (
         <Chart
           {...chart}
+          from={axisStart(chart.from, points)}
           label={t(`labs.measure.${count}`)}
           unit={t(`labs.unit.${unit}`)}
           points={points}

@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLocale } from '../../i18n/locale';
 import { useFormat } from '../../i18n/use-format';
+import { cx } from '../../ui/cx';
 import { Icon, IconTile } from '../../ui/icon';
 import { Press } from '../../ui/press';
 import { Text } from '../../ui/text';
 import { useLargeText } from '../../ui/use-cramped';
 import { LAB_ICONS } from './lab-icons';
+import { LabSummary } from './lab-summary';
 
 interface Props {
   lab: LabResult;
@@ -32,33 +34,36 @@ export function LabRow({ lab, badge, onPress }: Props): ReactNode {
     lab.beforeMorningDose === false && t('labs.afterDose'),
     files > 0 && t('labs.files', { count: files }),
   ];
-  const values = lines.map(({ name, value, unit }) => `${name} ${value}\u00a0${unit}`.trim());
-  const summary = level ? null : values.join(' · ') || lab.conclusion;
 
   return (
-    <Press onPress={onPress} className="min-h-14 flex-row items-center gap-3 py-2.5">
-      {!isLarge && <IconTile icon={LAB_ICONS[lab.type]} />}
-      <View className={isLarge ? 'flex-1' : 'flex-1 flex-row items-center gap-2'}>
-        <View className="shrink grow">
-          <Text variant="strong" numberOfLines={2}>
-            {labTitle(lab, locale)}
-          </Text>
-          <Text variant="detail">{facts.filter(Boolean).join(' · ')}</Text>
-          {!!summary && (
-            <Text variant="detail" color="ink" numberOfLines={values.length > 0 ? 3 : 2}>
-              {summary}
+    <Press onPress={onPress} className="min-h-14 py-2.5">
+      <View className="flex-row items-center gap-3">
+        {!isLarge && <IconTile icon={LAB_ICONS[lab.type]} />}
+        <View className={isLarge ? 'flex-1' : 'flex-1 flex-row items-center gap-2'}>
+          <View className="shrink grow">
+            <Text variant="strong" numberOfLines={2}>
+              {labTitle(lab, locale)}
             </Text>
-          )}
-          {badge}
-        </View>
-        {level && (
-          <View className={isLarge ? undefined : 'items-end'}>
-            <Text variant="value">{level.value}</Text>
-            <Text variant="caption">{level.unit}</Text>
+            <Text variant="detail">{facts.filter(Boolean).join(' · ')}</Text>
           </View>
-        )}
+          {level && (
+            <View className={isLarge ? 'flex-row flex-wrap items-baseline gap-x-2' : 'items-end'}>
+              <Text variant="value">{level.value}</Text>
+              <Text variant="caption">{level.unit}</Text>
+            </View>
+          )}
+        </View>
+        <Icon icon={ChevronRight} color="muted" />
       </View>
-      <Icon icon={ChevronRight} color="muted" />
+      <View className={cx('gap-0.5 pr-1', !isLarge && 'pl-14')}>
+        {!level && <LabSummary lines={lines} />}
+        {lines.length === 0 && !!lab.conclusion && (
+          <Text variant="detail" color="ink" numberOfLines={2}>
+            {lab.conclusion}
+          </Text>
+        )}
+        {badge}
+      </View>
     </Press>
   );
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '@glomera/shared';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import Trash from 'lucide-react-native/icons/trash';
 import { Fragment, type ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ export function NamedValueFields({ form: { control } }: { form: LabForm }): Reac
             label={t('valueName')}
             trailing={
               <IconButton
-                icon={X}
+                icon={Trash}
                 label={t('removeValue', { number: index + 1 })}
                 onPress={() => remove(index)}
               />

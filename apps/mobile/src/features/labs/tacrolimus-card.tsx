@@ -11,6 +11,7 @@ import {
 } from '@glomera/shared';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { axisStart } from '../../domain/axis-start';
 import { useLocale } from '../../i18n/locale';
 import { useFormat } from '../../i18n/use-format';
 import { Chart } from '../../ui/chart/chart';
@@ -46,6 +47,7 @@ export function TacrolimusCard(props: Props): ReactNode {
     <TrendCard title={title} raised={raised} isEmpty={points.length === 0}>
       <Chart
         {...chart}
+        from={axisStart(chart.from, points)}
         label={title}
         unit={t('labs.unit.ngml')}
         points={points}

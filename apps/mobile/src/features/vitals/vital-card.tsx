@@ -1,6 +1,7 @@
 import { scaleOf, vitalTrend, type Vital, type VitalType } from '@glomera/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { axisStart } from '../../domain/axis-start';
 import { useFormat } from '../../i18n/use-format';
 import { Chart } from '../../ui/chart/chart';
 import { Segmented } from '../../ui/segmented';
@@ -42,6 +43,7 @@ export function VitalCard({ type, vitals, raised, ...chart }: Props): ReactNode 
       {unit && (
         <Chart
           {...chart}
+          from={axisStart(chart.from, points)}
           label={series === 'pulse' ? pulse : title}
           unit={t(`labs.unit.${unit}`)}
           points={points}

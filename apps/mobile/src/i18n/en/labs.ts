@@ -21,6 +21,7 @@ export const labs = {
   },
   files_one: '{{count}} file',
   files_other: '{{count}} files',
+  moreValues: 'and {{number}} more',
   filesQueued: '{{number}} queued',
   uploadFailed: 'Upload failed',
   afterDose: 'after the dose',

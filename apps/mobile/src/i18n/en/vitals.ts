@@ -16,7 +16,7 @@ export const vitals = {
   pressureAndPulse: 'Blood pressure and pulse',
   systolic: 'Upper (SYS)',
   diastolic: 'Lower (DIA)',
-  pulse: 'Pulse {{pulse}}',
+  pulse: 'Pulse\u00a0{{pulse}}',
   day: 'Date',
   time: 'Time',
   empty: 'No readings yet',

@@ -24,6 +24,7 @@ export const labs: Russian<'labs'> = {
   files_few: '{{count}} файла',
   files_many: '{{count}} файлов',
   files_other: '{{count}} файла',
+  moreValues: 'и ещё {{number}}',
   filesQueued: 'В очереди: {{number}}',
   uploadFailed: 'Ошибка загрузки',
   afterDose: 'после приёма',
@@ -37,7 +38,7 @@ export const labs: Russian<'labs'> = {
   },
   target: 'Цель врача: {{range}} нг/мл с {{day}}',
   standing: {
-    within: 'В пределах цели',
+    within: 'Целевой',
     below: 'Ниже цели',
     above: 'Выше цели',
     before: 'До приёма',

@@ -13,7 +13,7 @@ export const vitals: Russian<'vitals'> = {
   pressureAndPulse: 'Давление и пульс',
   systolic: 'Верхнее (SYS)',
   diastolic: 'Нижнее (DIA)',
-  pulse: 'Пульс {{pulse}}',
+  pulse: 'Пульс\u00a0{{pulse}}',
   day: 'Дата',
   time: 'Время',
   empty: 'Измерений пока нет',
