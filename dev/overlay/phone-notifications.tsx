@@ -54,14 +54,14 @@ export function PhoneNotifications({ centre }: { centre: NotificationCentre }): 
           />
         </View>
         {labels && newest.doseIds.length > 0 && (
-          <View className="flex-row gap-2.5">
+          <View className="flex-row flex-wrap gap-2.5">
             {(['skip', 'take'] as const).map((action) => (
               <Button
                 key={action}
                 variant={action === 'take' ? 'primary' : 'secondary'}
                 label={labels[action]}
                 onPress={() => centre.respond(newest, action)}
-                className="flex-1"
+                className="grow"
               />
             ))}
           </View>

@@ -11,7 +11,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 /** An iPhone's, the tighter of the two. */
 const CAPACITY = 64;
 
-export interface NotificationCentreState {
+interface NotificationCentreState {
   permission: NotificationPermission;
   labels: NotificationLabels | null;
   scheduled: LocalNotification[];

@@ -54,7 +54,7 @@ function isOneSlipApart(one: string, other: string): boolean {
   );
 }
 
-export interface DrugName {
+interface DrugName {
   name: string;
   drug: Drug;
 }

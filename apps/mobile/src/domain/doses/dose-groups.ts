@@ -39,9 +39,9 @@ export function isEarlyAt(dose: DoseEvent, now: number): boolean {
 /** What an unanswered dose would be under the medication as it is now, if that differs. */
 export function changedAmountOf(
   dose: DoseEvent,
-  medication: Medication | undefined,
+  medication: Medication,
 ): { amount: number; unit: string } | null {
-  if (!medication || dose.status !== 'pending') return null;
+  if (dose.status !== 'pending') return null;
   const unit = medication.doseUnit;
   const amount = amountsOn(medication, dose.day).find(
     (each) => each.slotKey === dose.slotKey,
@@ -69,7 +69,7 @@ export function groupDoses(doses: DoseEvent[], now: number): DoseGroup[] {
     .sort((one, other) => one.at - other.at);
 }
 
-export interface HomeDoses {
+interface HomeDoses {
   /** What is due or was just answered, or else the next group to come. */
   current: DoseGroup[];
   /** Missed doses that can still be answered, or just were. The latest first. */

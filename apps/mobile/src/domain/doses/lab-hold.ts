@@ -13,7 +13,7 @@ const UNCONFIRMED_WAIT_MS = 4 * HOUR_MS;
 /** A later draw would bring the morning dose too near the evening one. */
 const LONGEST_WAIT_MS = 6 * HOUR_MS;
 
-export type DoseTiming = Pick<DoseEvent, 'dueAt' | 'labHold'>;
+type DoseTiming = Pick<DoseEvent, 'dueAt' | 'labHold'>;
 
 /** The time that the regimen gives a dose, whatever a lab day makes of it. */
 export function usualTimeOf(dose: DoseTiming): Instant {

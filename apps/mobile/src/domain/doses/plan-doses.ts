@@ -32,7 +32,7 @@ export interface ScheduleState {
   fillFrom: number;
 }
 
-export interface DoseEdit {
+interface DoseEdit {
   kind: 'dose';
   id: string;
   data: RecordData<'dose'> | null;

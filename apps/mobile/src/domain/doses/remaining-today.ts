@@ -8,7 +8,7 @@ export interface RemainingDose {
   was?: DoseEvent;
 }
 
-export function isStillToCome(dose: DoseEvent, today: Day, now: number): boolean {
+function isStillToCome(dose: DoseEvent, today: Day, now: number): boolean {
   return dose.day <= today && usualTimeOf(dose) > toInstant(now);
 }
 

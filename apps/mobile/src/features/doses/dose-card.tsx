@@ -35,6 +35,7 @@ export function DoseCard(): ReactNode {
 }
 
 function Doses({ doses }: { doses: DoseEvent[] }): ReactNode {
+  const { t } = useTranslation();
   const actions = useDoseActions();
   const { current, missed, next } = dosesForHome(doses, useNow());
   const missedCount = missed
@@ -49,6 +50,11 @@ function Doses({ doses }: { doses: DoseEvent[] }): ReactNode {
         <MissedSummary count={missedCount} />
       ) : (
         missed.map((group) => <DoseGroupView key={group.at} group={group} actions={actions} />)
+      )}
+      {missedCount > 0 && !isSummed && (
+        <Text variant="caption" className="pb-3">
+          {t('doses.late.advice')}
+        </Text>
       )}
     </Card>
   );

@@ -29,9 +29,13 @@ export function DoseGroupView(props: { group: DoseGroup; actions: DoseActions })
 
   return (
     <View role="group" aria-label={`${format.dayRelative(day, today)}, ${time}`}>
+      {day !== today && (
+        <Text variant="label" className="-mb-2.5 pt-3">
+          {format.dayRelative(day, today)}
+        </Text>
+      )}
       <View className="min-h-14 flex-row flex-wrap content-center items-center gap-x-2.5 py-1">
         <Text variant="value">{time}</Text>
-        {day !== today && <Text variant="detailStrong">{format.dayRelative(day, today)}</Text>}
         {state !== 'upcoming' && <Badge tone={TONES[state]} label={t(`doses.state.${state}`)} />}
         {open.length > 1 && (
           <Button

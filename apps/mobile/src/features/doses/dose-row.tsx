@@ -1,4 +1,10 @@
-import { doseStatusAt, doseText, isAnswerableAt, type DoseEvent } from '@glomera/shared';
+import {
+  doseStatusAt,
+  doseText,
+  isAnswerableAt,
+  type DoseEvent,
+  type Medication,
+} from '@glomera/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -39,8 +45,6 @@ export function DoseRow(props: Props): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const width = CONTROLS_WIDTH[locale] * useWindowDimensions().fontScale;
-  const medication = useRecords('medication').data?.find(({ id }) => id === dose.medicationId);
-  const changed = changedAmountOf(dose, medication);
   const amount = doseText(dose.doseAmount, dose.doseUnit, locale);
 
   return (
@@ -62,12 +66,34 @@ export function DoseRow(props: Props): ReactNode {
           <Controls {...props} />
         </View>
       </View>
-      {changed && (
-        <Text variant="detailStrong" color="watch">
-          {t('doses.amountChanged', { amount: doseText(changed.amount, changed.unit, locale) })}
-        </Text>
-      )}
+      {dose.status === 'pending' && <ChangeSinceDue dose={dose} />}
     </View>
+  );
+}
+
+/** A dose stays as it was due, so the patient is told what has happened to its medication since. */
+function ChangeSinceDue({ dose }: Pick<Props, 'dose'>): ReactNode {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const medications = useRecords('medication').data;
+
+  function describe(medication: Medication | undefined): string | null {
+    if (!medication) return t('meds.gone');
+    if (medication.status !== 'active') return t('doses.sincePaused');
+    const changed = changedAmountOf(dose, medication);
+    return (
+      changed &&
+      t('doses.amountChanged', { amount: doseText(changed.amount, changed.unit, locale) })
+    );
+  }
+
+  const change = medications && describe(medications.find(({ id }) => id === dose.medicationId));
+  return (
+    change && (
+      <Text variant="detailStrong" color="watch">
+        {change}
+      </Text>
+    )
   );
 }
 

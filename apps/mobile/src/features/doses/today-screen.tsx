@@ -6,6 +6,7 @@ import { useFormat } from '../../i18n/use-format';
 import { Card } from '../../ui/card';
 import { useClock, useNow, useToday } from '../../ui/clock';
 import { Loadable } from '../../ui/loadable';
+import { Footnote } from '../../ui/notice';
 import { Screen } from '../../ui/screen/screen';
 import { DoseGroupView } from './dose-group-view';
 import { LabDayNotice } from './lab-day-notice';
@@ -26,6 +27,7 @@ export function TodayScreen(): ReactNode {
 }
 
 function Groups({ doses }: { doses: DoseEvent[] }): ReactNode {
+  const { t } = useTranslation();
   const actions = useDoseActions();
   const groups = dosesForToday(
     doses,
@@ -36,6 +38,7 @@ function Groups({ doses }: { doses: DoseEvent[] }): ReactNode {
   if (groups.length === 0) return <NoDoses past={doses} />;
   return (
     <>
+      {groups.some(({ state }) => state === 'missed') && <Footnote text={t('doses.late.advice')} />}
       {groups.map((group) => (
         <Card key={group.at} flush raised={group === firstDue} className="px-3.5">
           <DoseGroupView group={group} actions={actions} />

@@ -17,6 +17,7 @@ export const doses = {
   },
   takenAt: 'taken at {{time}}',
   amountChanged: 'The dose has since changed to {{amount}}',
+  sincePaused: 'This medication is now paused',
   next: 'Next at {{time}} · {{medications}}',
   nextOn: 'Next: {{when}} · {{medications}}',
   medications_one: '{{count}} medication',

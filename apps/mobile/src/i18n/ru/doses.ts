@@ -19,6 +19,7 @@ export const doses: Russian<'doses'> = {
   },
   takenAt: 'в {{time}}',
   amountChanged: 'Доза изменилась: теперь {{amount}}',
+  sincePaused: 'Сейчас этот препарат на паузе',
   next: 'Далее в {{time}} · {{medications}}',
   nextOn: 'Далее: {{when}} · {{medications}}',
   medications_one: '{{count}} препарат',
@@ -29,7 +30,7 @@ export const doses: Russian<'doses'> = {
   missed_few: '{{count}} приёма без отметки',
   missed_many: '{{count}} приёмов без отметки',
   missed_other: '{{count}} приёма без отметки',
-  missedDetail: 'Отметить можно в течение 24 часов',
+  missedDetail: 'На отметку есть 24\u00a0часа',
   today: 'Приёмы на сегодня',
   none: {
     title: 'Ближайших приёмов нет',
