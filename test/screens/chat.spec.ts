@@ -41,7 +41,7 @@ tour('Chat and instructions', async ({ clinic, story, shoot, t }) => {
     'Thank you. Your level is a little above target, so I am lowering the evening dose.',
     'Спасибо. Уровень немного выше целевого, поэтому снижаю вечернюю дозу.',
   );
-  await say(doctor, threadId, answer);
+  const sent = await say(doctor, threadId, answer);
   await button(doctors, t('chat.composer.attach')).click();
   await row(dialog(doctors), t('instructions.new')).click();
   await choice(doctors, t('instructions.type.dose_change')).click();
@@ -55,7 +55,18 @@ tour('Chat and instructions', async ({ clinic, story, shoot, t }) => {
   await shoot(patients, 'chat');
   await button(patients, t('instructions.acknowledge')).last().click();
   await expect(text(doctors, t('instructions.status.notApplied'))).toBeVisible();
+  await doctors.context().setOffline(true);
+  await row(doctors, answer).click();
+  await button(dialog(doctors), t('common.edit')).click();
+  await field(dialog(doctors), t('chat.message.text')).fill(words('Thank you.', 'Спасибо.'));
+  await button(dialog(doctors), t('common.save')).click();
+  await expect(text(doctors, t('chat.status.sending'))).toBeVisible();
+  await doctor.call(messageRoutes.edit, { params: sent, body: { revision: 2, body: answer } });
+  await doctors.context().setOffline(false);
+  await expect(text(doctors, t('errors.message_changed'))).toBeVisible();
   await shoot(doctors, 'chat-doctor');
+  await button(doctors, t('common.retry')).click();
+  await expect(row(patients, answer)).toBeHidden();
   await row(patients, t('instructions.title')).first().click();
   await shoot(patients, 'instructions');
 

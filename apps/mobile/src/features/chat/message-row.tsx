@@ -1,4 +1,5 @@
 import { localDay, type Instant } from '@glomera/shared';
+import { dequal } from 'dequal/lite';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +22,10 @@ interface Props {
   onMenu: (message: ShownMessage) => void;
 }
 
-export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
+/** Compared by content, since each new message makes new objects of the whole window. */
+export const MessageRow = memo(Row, dequal);
+
+function Row(props: Props): ReactNode {
   const { message, previousAt, startsNews, onMenu } = props;
   const format = useFormat();
   const today = useToday();
@@ -47,7 +51,7 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
       </View>
     </View>
   );
-});
+}
 
 function NewsLine(): ReactNode {
   const { t } = useTranslation();

@@ -58,7 +58,7 @@ export function ThreadRow({ thread }: { thread: HeldThread }): ReactNode {
       <Avatar name={peerName} online={presence.online} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
-          <Text variant="strong" numberOfLines={1} className="flex-1">
+          <Text variant="strong" numberOfLines={2} className="flex-1">
             {peerName}
           </Text>
           <Text variant="caption">{when}</Text>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../session/app-context';
 import type { HeldThread } from '../../storage/chat/chat-tables';
 import { Screen } from '../../ui/screen/screen';
+import { useCramped } from '../../ui/use-cramped';
 import { Composer } from './composer';
 import { MessageList } from './message-list';
 import { PresenceLine } from './presence-line';
@@ -32,12 +33,14 @@ export function ThreadScreen({ thread }: { thread: HeldThread }): ReactNode {
     label: t('chat.thread.overview'),
     onPress: () => router.navigate(`/patients/${thread.patientId}`, { withAnchor: true }),
   };
+  // Two buttons would squeeze the name, and the overview leads to the instructions too.
+  const fromList = useCramped() ? [overview] : [overview, instructions];
   return (
     <Screen
       title={thread.peerName}
       subtitle={<PresenceLine thread={thread} />}
       back={isDoctor}
-      actions={isDoctor && path.startsWith('/chat') ? [overview, instructions] : [instructions]}
+      actions={isDoctor && path.startsWith('/chat') ? fromList : [instructions]}
       scroll={false}
       footer={<Composer threadId={thread.id} />}
     >

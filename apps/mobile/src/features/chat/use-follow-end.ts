@@ -7,9 +7,7 @@ const NEAR_END = 48;
 interface Following<Item> {
   isAtEnd: boolean;
   toEnd: () => void;
-  listProps: Pick<FlashListProps<Item>, 'onScroll' | 'onLayout' | 'onContentSizeChange'> & {
-    ref: RefObject<FlashListRef<Item> | null>;
-  };
+  listProps: Partial<FlashListProps<Item>> & { ref: RefObject<FlashListRef<Item> | null> };
 }
 
 /**
@@ -19,12 +17,16 @@ interface Following<Item> {
 export function useFollowEnd<Item>(): Following<Item> {
   const ref = useRef<FlashListRef<Item>>(null);
   const last = useRef({ offset: 0, range: 0, isAtEnd: true });
+  const isDragged = useRef(false);
   const [isAtEnd, setIsAtEnd] = useState(true);
 
   const toEnd = useCallback(() => {
     last.current.isAtEnd = true;
     setIsAtEnd(true);
-    ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    // Android runs a scroll command before it mounts a waiting layout, and would stop short.
+    requestAnimationFrame(() =>
+      ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
+    );
   }, []);
 
   function onScroll({ nativeEvent }: { nativeEvent: NativeScrollEvent }): void {
@@ -39,12 +41,19 @@ export function useFollowEnd<Item>(): Following<Item> {
   }
 
   function hold(): void {
-    if (last.current.isAtEnd) toEnd();
+    if (last.current.isAtEnd && !isDragged.current) toEnd();
   }
 
   return {
     isAtEnd,
     toEnd,
-    listProps: { ref, onScroll, onLayout: hold, onContentSizeChange: hold },
+    listProps: {
+      ref,
+      onScroll,
+      onScrollBeginDrag: () => (isDragged.current = true),
+      onScrollEndDrag: () => (isDragged.current = false),
+      onLayout: hold,
+      onContentSizeChange: hold,
+    },
   };
 }

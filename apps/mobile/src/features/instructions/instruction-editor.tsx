@@ -83,17 +83,15 @@ function Editor({ thread, old }: { thread: HeldThread; old?: Instruction }): Rea
       back
       footer={<Button icon={Send} label={t('instructions.form.send')} {...submit} />}
     >
-      <FormCard>
-        <SegmentedField
-          control={control}
-          name="type"
-          label={t('instructions.form.type')}
-          options={instructionTypeSchema.options.map((value) => ({
-            value,
-            label: t(`instructions.type.${value}`),
-          }))}
-        />
-      </FormCard>
+      <SegmentedField
+        control={control}
+        name="type"
+        label={t('instructions.form.type')}
+        options={instructionTypeSchema.options.map((value) => ({
+          value,
+          label: t(`instructions.type.${value}`),
+        }))}
+      />
       {type === 'dose_change' && <DoseChangeFields form={form} patientId={thread.patientId} />}
       {type === 'test_order' && (
         <FormCard title={t('instructions.form.test')}>

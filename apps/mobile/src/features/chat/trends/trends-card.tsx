@@ -21,7 +21,7 @@ export function TrendsCard({ trends }: { trends: Trends }): ReactNode {
       <Press
         accessibilityHint={t('chat.trends.open')}
         onPress={() => setIsOpen(true)}
-        className="gap-1"
+        className="gap-1.5"
       >
         <View className="flex-row items-center justify-between pt-1">
           <Text variant="label" className="shrink">
