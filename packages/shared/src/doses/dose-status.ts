@@ -1,7 +1,7 @@
 import { HOUR_MS, type Instant } from '../time/clock';
 
 export const MISSED_AFTER_MS = 2 * HOUR_MS;
-const ANSWER_WINDOW_MS = 24 * HOUR_MS;
+export const ANSWER_WINDOW_MS = 24 * HOUR_MS;
 
 export const DOSE_STATUSES = ['pending', 'taken', 'skipped', 'missed'] as const;
 export type DoseStatus = (typeof DOSE_STATUSES)[number];
