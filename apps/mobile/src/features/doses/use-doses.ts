@@ -20,8 +20,11 @@ export function useNearbyDoses(): UseQueryResult<DoseEvent[]> {
     TOPICS,
     [NEARBY, window],
     async () => {
-      const near = await records.list('dose', window);
-      const later = await records.list('dose', { from: window.to, oldestFirst: true, limit: 20 });
+      // Asked together, so that neither waits behind the sync that a change sets off.
+      const [near, later] = await Promise.all([
+        records.list('dose', window),
+        records.list('dose', { from: window.to, oldestFirst: true, limit: 20 }),
+      ]);
       return [...near, ...later.filter(({ dueAt }) => dueAt === later[0]?.dueAt)];
     },
     { keepPrevious: true },
