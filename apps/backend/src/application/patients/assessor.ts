@@ -14,7 +14,8 @@ import { Realtime } from '../realtime/realtime';
 import { RecordListeners } from '../records/record-listeners';
 import { AlertMailer } from './alert-mailer';
 
-const BATCH_SIZE = 250;
+/** Small, because nothing else runs on this process while a batch is judged. */
+const BATCH_SIZE = 20;
 
 /** Most writes schedule or take a dose. Those can wait for the next sweep or read. */
 function mayRaiseFlag(record: SyncRecord): boolean {
@@ -46,8 +47,12 @@ export class Assessor {
   /** One query when nothing is outdated. */
   async refresh(among: Among): Promise<void> {
     const linkIds = await this.assessments.outdated(among, this.clock.now());
-    while (linkIds.length > 0)
-      linkIds.push(...(await this.assessBatch(linkIds.splice(0, BATCH_SIZE))));
+    const assessRest = async (): Promise<void> => {
+      while (linkIds.length > 0)
+        linkIds.push(...(await this.assessBatch(linkIds.splice(0, BATCH_SIZE))));
+    };
+    // PostgreSQL loads one batch while the other is judged.
+    await Promise.all([assessRest(), assessRest()]);
   }
 
   /** Makes a change that the assessment depends on, and assesses the patient again. */
