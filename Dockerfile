@@ -1,4 +1,4 @@
-FROM node:22-slim AS build
+FROM node:24-slim AS build
 WORKDIR /glomera
 COPY package.json package-lock.json ./
 COPY packages packages
@@ -7,7 +7,7 @@ RUN npm ci --workspace @glomera/backend --ignore-scripts \
   && npm run build --workspace @glomera/backend \
   && npm ci --workspace @glomera/backend --ignore-scripts --omit dev
 
-FROM node:22-slim
+FROM node:24-slim
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 FILES_DIRECTORY=/var/lib/glomera
 WORKDIR /glomera
 COPY --from=build /glomera/node_modules node_modules
