@@ -139,6 +139,20 @@ export class TestApi {
     return this.get(Database).query<Row>({ text }, values);
   }
 
+  /** The rows of every table, the job queue's too, in which any of `texts` stands. */
+  async rowsHolding(...texts: string[]) {
+    const tables = await this.sql<{ query: string }>(
+      `select format('select %L as "table", to_jsonb(r) as "row" from %I.%I r',
+         tablename, schemaname, tablename) as query
+       from pg_tables where schemaname not in ('pg_catalog', 'information_schema')`,
+    );
+    return this.sql<{ table: string; row: Record<string, unknown> }>(
+      `select * from (${tables.map(({ query }) => query).join(' union all ')}) everything
+       where "row"::text like any($1) order by 1, 2`,
+      texts.map((text) => `%${text}%`),
+    );
+  }
+
   private log(line: string) {
     this.logs.push(line);
     if (line.startsWith('{"level":50')) console.error(line);
