@@ -1,10 +1,9 @@
-import { randomBytes, randomUUID, webcrypto } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { createNotificationCentre } from '@glomera/dev/stand-ins/notifications';
 import mitt from 'mitt';
 import initSqlJs from 'sql.js';
+import { open, seal } from '../../apps/mobile/test/node-expo-crypto';
 import { nodeFiles } from './node-files';
-
-const NONCE_BYTES = 12;
 
 function memoryStore() {
   const items = new Map<string, string>();
@@ -16,29 +15,14 @@ function memoryStore() {
   };
 }
 
+// Unlike Web Crypto it uses no other thread, so a simulated run is the same each time.
 const cryptography = {
   randomId: () => randomUUID(),
   generateKey: async () => randomBytes(32).toString('hex'),
-  async cipherFor(hex: string) {
-    const { subtle } = webcrypto;
-    const key = await subtle.importKey('raw', Buffer.from(hex, 'hex'), 'AES-GCM', false, [
-      'encrypt',
-      'decrypt',
-    ]);
-    return {
-      async seal(plain: Uint8Array) {
-        const iv = randomBytes(NONCE_BYTES);
-        const sealed = await subtle.encrypt({ name: 'AES-GCM', iv }, key, plain);
-        return new Uint8Array(Buffer.concat([iv, new Uint8Array(sealed)]));
-      },
-      async open(sealed: Uint8Array) {
-        const iv = sealed.subarray(0, NONCE_BYTES);
-        return new Uint8Array(
-          await subtle.decrypt({ name: 'AES-GCM', iv }, key, sealed.subarray(NONCE_BYTES)),
-        );
-      },
-    };
-  },
+  cipherFor: async (hex: string) => ({
+    seal: async (plain: Uint8Array) => seal(plain, Buffer.from(hex, 'hex')),
+    open: async (sealed: Uint8Array) => open(sealed, Buffer.from(hex, 'hex')),
+  }),
 };
 
 /** A phone's storage and signals in Node. They outlast the app, so a test can restart it. */

@@ -1,6 +1,7 @@
 import { PASSWORD, type TestApi, type TestUser } from '@glomera/backend/test';
 import { authRoutes } from '@glomera/shared';
 import { onTestFinished } from 'vitest';
+import type { Server } from '../../apps/mobile/src/platform/ports';
 import { createAccountKeeper, type Account } from '../../apps/mobile/src/session/account';
 import { Session } from '../../apps/mobile/src/session/session';
 import { countUnsent } from '../../apps/mobile/src/storage/unsent-count';
@@ -28,11 +29,14 @@ export class TestPhone {
   private constructor(readonly network: NodeNetwork) {}
 
   /** The app is running, and nobody is signed in. It is killed when the test ends. */
-  static async create(api: TestApi, options: { timeZone?: string } = {}) {
-    const phone = new TestPhone(new NodeNetwork(api.url));
+  static async create(api: TestApi, options: { timeZone?: string; network?: Server } = {}) {
+    const phone = new TestPhone(options.network ?? new NodeNetwork(api.url));
     const clock = { now: () => api.clock.now() + phone.clockErrorMs };
     phone.hardware = await createNodePhone({ server: phone.network, clock, ...options });
-    onTestFinished(() => phone.kill());
+    onTestFinished(() => {
+      phone.kill();
+      phone.hardware.sqlite.close();
+    });
     await phone.launch();
     return phone;
   }

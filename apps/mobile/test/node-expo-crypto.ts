@@ -19,17 +19,18 @@ export const AESSealedData = {
   },
 };
 
-export async function aesEncryptAsync(plain, key) {
+export const aesEncryptAsync = async (plain, key) =>
+  AESSealedData.fromCombined(seal(plain, key.bytes));
+export const aesDecryptAsync = async (sealed, key) => open(await sealed.combined(), key.bytes);
+
+export function seal(plain: Uint8Array, key: Uint8Array) {
   const nonce = randomBytes(NONCE_BYTES);
-  const cipher = createCipheriv('aes-256-gcm', key.bytes, nonce);
-  return AESSealedData.fromCombined(
-    join(nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()),
-  );
+  const cipher = createCipheriv('aes-256-gcm', key, nonce);
+  return join(nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag());
 }
 
-export async function aesDecryptAsync(sealed, key) {
-  const bytes = await sealed.combined();
-  const decipher = createDecipheriv('aes-256-gcm', key.bytes, bytes.subarray(0, NONCE_BYTES));
-  decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
-  return join(decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final());
+export function open(sealed: Uint8Array, key: Uint8Array) {
+  const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, NONCE_BYTES));
+  decipher.setAuthTag(sealed.subarray(-TAG_BYTES));
+  return join(decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final());
 }
