@@ -7,6 +7,7 @@ import { threads } from '../chat/chat.schema';
 import { Database } from '../database/database';
 import { LinksRepository, type LinkChange } from '../links/links.repository';
 import { doctorLinks } from '../links/links.schema';
+import { assessments } from '../patients/patients.schema';
 
 /** Takes over a purged doctor's threads, so that their patients keep what they wrote and sent. */
 const NOBODY = {
@@ -52,6 +53,9 @@ export class DeletionsRepository {
       const hasThread = inArray(doctorLinks.id, orm.select({ id: threads.id }).from(threads));
       const theirThreads = and(eq(doctorLinks.doctorId, userId), hasThread);
       if ((await orm.$count(doctorLinks, theirThreads)) > 0) {
+        const kept = orm.select({ id: doctorLinks.id }).from(doctorLinks).where(theirThreads);
+        // Flags quote the titles of instructions.
+        await orm.delete(assessments).where(inArray(assessments.linkId, kept));
         await orm.insert(users).values(NOBODY).onConflictDoNothing();
         await orm.update(doctorLinks).set({ doctorId: NOBODY.id }).where(theirThreads);
       }
