@@ -25,6 +25,18 @@ const en = {
     lung: 'Lung',
     other: 'Another organ',
   },
+  viewedAreas: {
+    overview: 'overview',
+    egfr: 'eGFR',
+    medication: 'medications',
+    dose: 'doses',
+    wellbeing: 'well-being',
+    lab: 'labs',
+    labDay: 'planned tests',
+    vital: 'vitals',
+    attachment: 'files',
+    report: 'visit report (PDF)',
+  },
 };
 
 const ru: typeof en = {
@@ -51,6 +63,18 @@ const ru: typeof en = {
     heart: 'Сердце',
     lung: 'Лёгкое',
     other: 'Другой орган',
+  },
+  viewedAreas: {
+    overview: 'обзор',
+    egfr: 'СКФ',
+    medication: 'лекарства',
+    dose: 'приёмы',
+    wellbeing: 'самочувствие',
+    lab: 'анализы',
+    labDay: 'запланированные анализы',
+    vital: 'измерения',
+    attachment: 'файлы',
+    report: 'отчёт для приёма (PDF)',
   },
 };
 

@@ -56,7 +56,7 @@ function instructionTable({ messages, locale, timeText }: ExportSource): ExportT
   });
 }
 
-function viewTable({ views, timeText }: ExportSource): ExportTable {
+function viewTable({ views, locale, timeText }: ExportSource): ExportTable {
   return table(
     'record-views',
     flatMapBatches(views(), ({ viewers }) => viewers),
@@ -64,7 +64,14 @@ function viewTable({ views, timeText }: ExportSource): ExportTable {
       firstView: ({ firstAt }) => timeText(firstAt),
       lastView: ({ lastAt }) => timeText(lastAt),
       doctor: ({ doctorName }) => doctorName,
-      viewed: ({ areas }) => areas.join(' '),
+      viewed: ({ areas }) =>
+        areas
+          .map((area) =>
+            area === 'list'
+              ? exportWord('listRow', locale)
+              : CLINICAL_WORDS[locale].viewedAreas[area],
+          )
+          .join(', '),
     },
   );
 }

@@ -80,6 +80,7 @@ const WORDS = {
   firstView: ['First view', 'Первый просмотр'],
   lastView: ['Last view', 'Последний просмотр'],
   viewed: ['Parts viewed', 'Разделы'],
+  listRow: ['summary in the patient list', 'сводка в списке пациентов'],
 } satisfies Record<string, [en: string, ru: string]>;
 
 export type ExportWord = keyof typeof WORDS;

@@ -64,10 +64,10 @@ export function tacrolimusTile(context: ReportContext): Tile {
 
 export function tacrolimusSection(context: ReportContext): Section {
   const { labs, targets, tacrolimusDoses, today, locale, words, format } = context;
-  const { type, measure, unit } = LAB_NAMES[locale];
+  const { measure, unit } = LAB_NAMES[locale];
   const { points } = labTrend(labs, 'level', locale);
   const [first] = points;
-  if (!first) return { title: type.tacrolimus, blocks: [], notes: [words.noneInYear] };
+  if (!first) return { title: measure.tacrolimus, blocks: [], notes: [words.noneInYear] };
 
   const table: Table = {
     columns: [
@@ -93,8 +93,8 @@ export function tacrolimusSection(context: ReportContext): Section {
     points.some(({ hollow }) => hollow) && words.tacrolimus.rings,
   );
   return {
-    title: type.tacrolimus,
-    aside: `${measure.tacrolimus}, ${unit.ngml}`,
+    title: measure.tacrolimus,
+    aside: unit.ngml,
     blocks: [{ table, chart: { points, markers, bands: targetBands(targets, format), to: today } }],
     notes: present(statisticsOf(context), legend.join(' ')),
   };

@@ -1,3 +1,5 @@
+import { CLINICAL_WORDS } from '@glomera/shared';
+
 export const privacy = {
   myRecord: 'My record',
   security: 'Privacy and security',
@@ -28,19 +30,19 @@ export const privacy = {
     others: 'Other devices',
     none: 'You are not signed in anywhere else.',
     unnamed: 'Unnamed device',
-    lastActive: 'Last active: {{when}}',
+    lastActive: 'Last active · {{when}}',
     signedIn: 'Signed in on {{day}}',
     expired: 'Must sign in again, but may still hold your data',
-    advice: 'Tap a device to sign it out. If you do not know it, change your password too.',
+    advice: 'Tap a device to sign it out. If you do not recognise one, change your password too.',
     signOut: 'Sign out',
     signOutAll: 'Sign out all other devices',
     askOne: 'Sign out {{name}}?',
     askAll: 'Sign out all other devices?',
     loses: {
       patient:
-        'Access ends at once. When Glomera is next opened there with a connection, it erases your records and anything not yet sent, and its reminders stop.',
+        'Access ends at once. When Glomera is next opened there with a connection, that device’s copy is erased, with anything not yet sent, and its reminders stop. Your records stay in your account.',
       doctor:
-        'Access ends at once. When Glomera is next opened there with a connection, it erases patient data and anything not yet sent.',
+        'Access ends at once. When Glomera is next opened there with a connection, that device’s copy of patient data is erased, with anything not yet sent.',
     },
     done: 'Signed out',
   },
@@ -63,18 +65,7 @@ export const privacy = {
     formerDoctor: 'Former doctor',
     listOnly: 'Saw your summary in their patient list',
     opened: 'Viewed: {{areas}}',
-    area: {
-      overview: 'overview',
-      egfr: 'eGFR',
-      medication: 'medications',
-      dose: 'doses',
-      wellbeing: 'well-being',
-      lab: 'labs',
-      labDay: 'planned tests',
-      vital: 'vitals',
-      attachment: 'files',
-      report: 'visit report (PDF)',
-    },
+    area: CLINICAL_WORDS.en.viewedAreas,
   },
   deletion: {
     title: 'Delete account',
