@@ -4,11 +4,12 @@ import { Button } from '@glomera/mobile/src/ui/button';
 import { Card } from '@glomera/mobile/src/ui/card';
 import { IconButton } from '@glomera/mobile/src/ui/icon-button';
 import { Dialog } from '@glomera/mobile/src/ui/overlay/dialog';
+import { Layer, LayersWait } from '@glomera/mobile/src/ui/overlay/layer';
 import { Press } from '@glomera/mobile/src/ui/press';
 import { Text } from '@glomera/mobile/src/ui/text';
 import type { Clock } from '@glomera/shared';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { createNotificationCentre, type NotificationCentre } from '../stand-ins/notifications';
@@ -28,6 +29,8 @@ export function browserNotificationCentre(clock: Clock): NotificationCentre {
 export function PhoneNotifications({ centre }: { centre: NotificationCentre }): ReactNode {
   const { shown, labels, answerPrompt } = useStore(centre.state);
   const newest = shown.at(-1);
+  const isLocked = use(LayersWait);
+  const dismiss = (): void => centre.state.setState({ shown: [] });
 
   if (answerPrompt) {
     return (
@@ -38,7 +41,7 @@ export function PhoneNotifications({ centre }: { centre: NotificationCentre }): 
     );
   }
   if (!newest) return null;
-  return (
+  const banner = (
     <View className="absolute inset-x-2 top-2">
       <Card raised role="alert" testID="notification" className="gap-2.5 border border-divider">
         <View className="flex-row items-center gap-3">
@@ -47,11 +50,7 @@ export function PhoneNotifications({ centre }: { centre: NotificationCentre }): 
             <Text variant="strong">{newest.title}</Text>
             <Text variant="detail">{newest.body}</Text>
           </Press>
-          <IconButton
-            icon={X}
-            label="Dismiss notifications"
-            onPress={() => centre.state.setState({ shown: [] })}
-          />
+          <IconButton icon={X} label="Dismiss notifications" onPress={dismiss} />
         </View>
         {labels && newest.doseIds.length > 0 && (
           <View className="flex-row flex-wrap gap-2.5">
@@ -68,5 +67,13 @@ export function PhoneNotifications({ centre }: { centre: NotificationCentre }): 
         )}
       </Card>
     </View>
+  );
+  if (!isLocked) return banner;
+  return (
+    <LayersWait value={false}>
+      <Layer label="Notifications" onClose={dismiss}>
+        {banner}
+      </Layer>
+    </LayersWait>
   );
 }
