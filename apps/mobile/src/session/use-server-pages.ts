@@ -18,8 +18,11 @@ export function useServerPages<R extends PagedRoute>(
   const { api } = useAccount();
   const query = useInfiniteQuery({
     queryKey: routeKey(route, input),
-    queryFn: ({ pageParam }) =>
-      api.call(route, { ...input, query: { ...input.query, cursor: pageParam ?? undefined } }),
+    // Reading the signal is what makes a cancelled refresh stop before its next page.
+    queryFn: ({ pageParam, signal }) =>
+      signal.aborted
+        ? Promise.reject(signal.reason)
+        : api.call(route, { ...input, query: { ...input.query, cursor: pageParam ?? undefined } }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next,
     select: pagesOf,

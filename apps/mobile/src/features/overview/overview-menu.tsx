@@ -6,6 +6,7 @@ import Target from 'lucide-react-native/icons/target';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../session/app-context';
 import { Divider } from '../../ui/divider';
 import { Sheet, SheetOption } from '../../ui/overlay/sheet';
 import { useEndLink } from '../links/use-end-link';
@@ -19,10 +20,14 @@ interface Props extends PatientProps {
 export function OverviewMenu({ patient, onSetTarget, onClose }: Props): ReactNode {
   const { patientId, linkId, displayName, profile } = patient;
   const { t } = useTranslation();
+  const { chat } = useAccount();
   const endLink = useEndLink();
 
   async function end(): Promise<void> {
-    if (await endLink(linkId, displayName)) router.dismissTo('/patients');
+    if (!(await endLink(linkId, displayName))) return;
+    router.dismissTo('/patients');
+    // The socket may be down. The threads also tell this device to drop the patient.
+    await chat.fetcher.threads();
   }
 
   return (

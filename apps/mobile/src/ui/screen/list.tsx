@@ -5,6 +5,7 @@ import { cx } from '../cx';
 import { Divider } from '../divider';
 import { FadeIn } from '../fade-in';
 import { GUTTERS, NeedsGutters } from './gutters';
+import { useIsOnTop } from './use-is-on-top';
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
   ref?: Ref<FlashListRef<Item>>;
@@ -23,7 +24,9 @@ const STAY_AT_OFFSET = { disabled: true };
 
 /** The body of a `Screen` with `scroll={false}`. */
 export function List<Item>(props: Props<Item>): ReactNode {
-  const { data, renderItem, header, empty, joined, ...list } = props;
+  const { data, renderItem, header, empty, joined, onEndReached, ...list } = props;
+  // A list behind another screen may have no height, and would then page to its very end.
+  const isOnTop = useIsOnTop();
   return (
     <NeedsGutters value={false}>
       <FadeIn style={FILL}>
@@ -33,6 +36,7 @@ export function List<Item>(props: Props<Item>): ReactNode {
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={STAY_AT_OFFSET}
           tabIndex={0}
+          onEndReached={isOnTop ? onEndReached : undefined}
           ListHeaderComponent={header ? <View className="gap-2.5 pb-2.5">{header}</View> : null}
           ListEmptyComponent={empty}
           renderItem={({ item, index }) =>
