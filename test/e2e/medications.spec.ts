@@ -61,7 +61,7 @@ test('a dose change goes from the doctor to the reminders only when the patient 
   clinic,
 }) => {
   const { patient, doctor, linkId } = await clinic.linkedPair();
-  await prescribe(clinic, patient, { times: ['08:00', '20:00'] });
+  const medicationId = await prescribe(clinic, patient, { times: ['08:00', '20:00'] });
   const [page, doctors] = await Promise.all([clinic.phoneOf(patient), clinic.phoneOf(doctor)]);
 
   await doctors.goto(`/chat/${linkId}/instructions`);
@@ -93,6 +93,24 @@ test('a dose change goes from the doctor to the reminders only when the patient 
     await expect(text(side, 'Acknowledged and applied')).toBeVisible();
   await tab(page, 'Home').click();
   await expect(group(page, 'Today, 08:00')).toContainText('3 mg');
+
+  await test.step('an order that is replaced while the editor is open cannot be saved', async () => {
+    const order = (amount: number) => {
+      const doses = [{ slotKey: 't0', time: '08:00', previousAmount: 3, amount }];
+      const doseChange = { medicationId, name: 'Tacrolimus', doseUnit: 'mg', doses };
+      return instruct(doctor, linkId, { type: 'dose_change', doseChange });
+    };
+    await tab(page, 'Chat').click();
+    await order(50);
+    await button(page, 'Acknowledge').click();
+    await button(page, 'Update my medication').click();
+    await expect(field(page, 'Dose')).toHaveValue('50');
+    await order(5);
+    await expect(tab(page, 'Chat, 1 new')).toBeVisible();
+    await button(page, 'Save').click();
+    await button(dialog(page), 'Save the change').click();
+    await expect(dialog(page)).toContainText('This instruction is no longer current');
+  });
 });
 
 test('on a lab day tacrolimus waits for the blood test', async ({ clinic }) => {

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS, unchangedDoses } from '@glomera/shared';
 import { instruct } from '../../apps/backend/test/harness/chat';
 import { button, choice, dialog, field, tab, text } from '../e2e/support/controls';
-import { notification } from '../e2e/support/doses';
+import { notification, prescribe } from '../e2e/support/doses';
 import { expect } from '../e2e/support/fixtures';
 import { tour } from './support/fixtures';
 
@@ -9,14 +9,16 @@ const starting = (words: string) => new RegExp(`^${words}`);
 
 tour('A first medication', async ({ clinic, story, shoot, t }) => {
   const phone = { notifications: 'askable', timezoneId: 'Asia/Novosibirsk' } as const;
-  const page = await clinic.phoneOf(await story.patient(), phone);
+  const patient = await story.patient();
+  const name = story.words('Prednisolone', 'Преднизолон');
+  const page = await clinic.phoneOf(patient, phone);
   await tab(page, t('account.tabs.meds')).click();
   await shoot(page, 'meds-empty');
   await button(page, t('meds.add')).last().click();
   await field(page, t('meds.editor.name')).fill(story.words('Pr', 'Пр'));
   await shoot(page, 'med-editor');
 
-  await button(page, story.words('Prednisolone', 'Преднизолон')).click();
+  await button(page, name).click();
   await field(page, t('meds.editor.dose')).fill('10');
   await choice(page, t('meds.editor.scheduleType.weekdays')).click();
   await button(page, t('meds.editor.addTime')).click();
@@ -33,6 +35,22 @@ tour('A first medication', async ({ clinic, story, shoot, t }) => {
   await button(dialog(page), t('reminders.ask.later')).click();
   await tab(page, t('account.tabs.home')).click();
   await shoot(page, 'home-new-zone');
+
+  await button(page, t('doses.zone.keep')).click();
+  await clinic.advance(3 * HOUR_MS);
+  await tab(page, t('account.tabs.meds')).click();
+  await button(page, starting(name)).click();
+  await button(page, t('meds.pause.action')).click();
+  await expect(dialog(page)).toBeVisible();
+  await shoot(page, 'med-pause');
+  await button(dialog(page), t('meds.pause.action')).click();
+  await tab(page, t('account.tabs.home')).click();
+  await expect(text(page, t('doses.sincePaused'))).toHaveCount(1);
+  await prescribe(clinic, patient, { name: story.words('Prograf', 'Програф'), times: ['21:00'] });
+  await expect(text(page, t('doses.rest.changedTitle'))).toBeVisible();
+  await shoot(page, 'home-missed-dose');
+  await button(page, t('doses.actOn', { action: t('doses.take'), name, time: '08:00' })).click();
+  await shoot(page, 'late-dose');
 });
 
 tour('Twelve medications', async ({ clinic, story, shoot, t }) => {
@@ -60,6 +78,7 @@ tour('Twelve medications', async ({ clinic, story, shoot, t }) => {
   await shoot(page, 'meds');
 
   await tab(page, t('account.tabs.home')).click();
+  await expect(text(page, starting(t('meds.supply.low', { day: '6 ' })))).toBeVisible();
   await clinic.advance(10 * MINUTE_MS);
   await expect(notification(page)).toBeVisible();
   await shoot(page, 'home-twelve-medications');
