@@ -1,12 +1,11 @@
-/** A phone's files in memory. A test puts what the next pick finds into `nextPick`. */
+/** A phone's files in memory. */
 export function nodeFiles(server) {
   const sealed = new Map<string, Uint8Array>();
   const handedOver: { name: string; bytes: Uint8Array }[] = [];
-  const files = {
+  return {
     sealed,
     handedOver,
-    nextPick: [],
-    picker: { pick: async () => files.nextPick, recover: async () => [] },
+    picker: { pick: async () => [], recover: async () => [] },
     shelf: {
       write: async (id: string, bytes: Uint8Array) => void sealed.set(id, bytes),
       read: async (id: string) => sealed.get(id)!,
@@ -27,5 +26,4 @@ export function nodeFiles(server) {
       return (await server.fetch(url, { method: 'PUT', headers, body: bytes, signal })).text();
     },
   };
-  return files;
 }

@@ -1,21 +1,12 @@
 import { addDays, recordRoutes, targetRoutes } from '@glomera/shared';
-import type { Locator, Page } from '@playwright/test';
-import { button, choice, dialog, field, tab, text } from './support/controls';
+import type { Page } from '@playwright/test';
+import { button, choice, dialog, expectRows, field, tab, text } from './support/controls';
 import { doseRecord, expect, sampleRecord, test } from './support/fixtures';
 
 async function add(page: Page, kind: RegExp) {
   await button(page, 'Add').click();
   await button(dialog(page), kind).click();
 }
-
-/** A list recycles its rows, so the order in the page is not the one on the screen. */
-const readDownwards = (rows: Locator) =>
-  rows.evaluateAll((all) =>
-    all
-      .sort((one, other) => one.getBoundingClientRect().y - other.getBoundingClientRect().y)
-      .map((row) => row.textContent)
-      .join(),
-  );
 
 const chart = (page: Page, name: RegExp) => page.getByRole('img', { name });
 
@@ -54,9 +45,7 @@ test('results are typed as sheets print them, corrected and deleted, all offline
   await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
   const rows = button(page, /2027/);
-  await expect
-    .poll(() => readDownwards(rows))
-    .toMatch(/^Blood count.*Electrolytes.*4,6.*Trace.*1\.015.*2–4/);
+  await expectRows(rows, /^Blood count/, /^Electrolytes.*4,6/, /Trace.*1\.015.*2–4/);
 
   await button(page, /^Electrolytes/).click();
   await button(page, 'Delete result').click();

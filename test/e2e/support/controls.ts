@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 type Scope = Page | Locator;
 type Name = string | RegExp;
@@ -25,4 +25,15 @@ export function setForeground(page: Page, inForeground: boolean) {
     },
     inForeground ? 'visible' : 'hidden',
   );
+}
+
+/** From the top down. A list reuses its elements, so their order in the page says nothing. */
+export async function expectRows(rows: Locator, ...patterns: RegExp[]) {
+  const texts = () =>
+    rows.evaluateAll((all) =>
+      all
+        .sort((one, other) => one.getBoundingClientRect().y - other.getBoundingClientRect().y)
+        .map((row) => row.textContent),
+    );
+  await expect.poll(texts).toEqual(patterns.map((pattern) => expect.stringMatching(pattern)));
 }

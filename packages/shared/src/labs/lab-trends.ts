@@ -4,7 +4,7 @@ import type { LabResult } from '../records/kinds';
 import type { Day } from '../time/days';
 import { readingText } from './lab-text';
 
-export interface LabPoint {
+interface LabPoint {
   at: Day;
   value: number;
   text: string;

@@ -5,7 +5,7 @@ import type { FilePicker, PickedFile } from '../files-port';
 import { encodeAsJpeg } from './photo-encoder';
 
 /** The copies that the pickers and the encoder leave behind, by URI. */
-export interface PickedCopies {
+interface PickedCopies {
   size(uri: string): Promise<number>;
   read(uri: string): Promise<Uint8Array>;
   remove(uri: string): void;

@@ -17,7 +17,7 @@ import type { UploadQueue } from './upload-queue';
 
 const PDF_SIGNATURE = '%PDF';
 
-export interface HeldFile extends LocalFile {
+interface HeldFile extends LocalFile {
   state: 'draft' | 'queued' | 'failed' | 'done';
   refusal: ErrorCode | null;
 }
