@@ -52,7 +52,7 @@ export function createFlagText({ locale, format, creatinineUnit, today }: Reader
   const quantity = ({ value, unit }: { value: number; unit: Unit }): string =>
     inUnit(format.number(value, 1), unit);
   const creatinine = (mgdl: number): string =>
-    format.number(creatinineFromMgdl(mgdl, creatinineUnit), creatinineUnit === 'umol' ? 0 : 2);
+    format.number(creatinineFromMgdl(mgdl, creatinineUnit));
 
   function day(when: Day): string {
     const text = format.dayRelative(when, today).replaceAll(' ', '\u00a0');

@@ -47,8 +47,9 @@ export function creatinineToMgdl(creatinine: number, unit: CreatinineUnit): numb
   return unit === 'umol' ? creatinine / UMOL_PER_MGDL : creatinine;
 }
 
+/** Rounded as labs print that unit. */
 export function creatinineFromMgdl(mgdl: number, unit: CreatinineUnit): number {
-  return unit === 'umol' ? mgdl * UMOL_PER_MGDL : mgdl;
+  return unit === 'umol' ? Math.round(mgdl * UMOL_PER_MGDL) : Math.round(mgdl * 100) / 100;
 }
 
 /** Judged in the unit entered: 8.8 µmol/L is valid although it is just under 0.1 mg/dL. */

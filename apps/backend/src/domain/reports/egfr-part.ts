@@ -46,10 +46,7 @@ export function egfrSection(context: ReportContext): Section {
         format.day(result.sampleDate),
         result.unit === creatinineUnit
           ? format.number(result.creatinine)
-          : format.number(
-              creatinineFromMgdl(result.creatinineMgdl, creatinineUnit),
-              creatinineUnit === 'umol' ? 0 : 2,
-            ),
+          : format.number(creatinineFromMgdl(result.creatinineMgdl, creatinineUnit)),
         { text: String(result.egfr), strong: true },
         { text: result.stage, tone: STAGE_TONES[result.stage] },
       ]),

@@ -3,6 +3,7 @@ import {
   doseText,
   LAB_NAMES,
   labTrend,
+  scaleOf,
   sideOfTarget,
   tacrolimusLevel,
   targetBands,
@@ -73,7 +74,7 @@ export function tacrolimusSection(context: ReportContext): Section {
     columns: [
       { title: words.date, width: 68 },
       { title: unit.ngml, width: 32, align: 'right' },
-      { title: '', width: 96, align: 'right' },
+      { title: '', width: 114, align: 'right' },
     ],
     rows: points
       .slice(-ROWS_BESIDE_CHART)
@@ -87,6 +88,7 @@ export function tacrolimusSection(context: ReportContext): Section {
   const markers = dailyDoseChanges(tacrolimusDoses)
     .filter(({ day }) => day >= first.at && day <= today)
     .map((change) => ({ at: change.day, label: doseText(change.amount, change.unit, locale) }));
+  const covers = scaleOf('tacrolimus', 'ngml');
   const legend = present(
     targetOn(targets, today) && words.tacrolimus.band,
     markers.length > 0 && words.tacrolimus.lines,
@@ -95,7 +97,9 @@ export function tacrolimusSection(context: ReportContext): Section {
   return {
     title: measure.tacrolimus,
     aside: unit.ngml,
-    blocks: [{ table, chart: { points, markers, bands: targetBands(targets, format), to: today } }],
+    blocks: [
+      { table, chart: { points, markers, covers, bands: targetBands(targets, format), to: today } },
+    ],
     notes: present(statisticsOf(context), legend.join(' ')),
   };
 }

@@ -20,8 +20,8 @@ import { tableRows } from './table';
 
 /** On A4, in points. */
 const BODY = { left: 40, width: 515, top: 36, bottom: 786 };
-const CHART = { left: BODY.left, width: 305 };
-const BESIDE_CHART = { left: 361, width: 194 };
+const CHART = { left: BODY.left, width: 290 };
+const BESIDE_CHART = { left: 344, width: 211 };
 const TITLE = { size: 11.5, strong: true, color: 'brand' } as const;
 const FOOTER = { top: 796, nameWidth: 360 };
 
