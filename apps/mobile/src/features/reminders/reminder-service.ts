@@ -14,6 +14,7 @@ import { planOrderedTests } from '../../storage/doses/ordered-tests';
 import type { ScheduleKeeper } from '../../storage/doses/schedule-keeper';
 import { Setting } from '../../storage/setting';
 import { Alarms } from './alarms';
+import type { Wording } from './reminder-text';
 
 export const TEST_DELAY_SECONDS = 10;
 const PLACES_FOR_THE_TEST = 1;
@@ -88,29 +89,28 @@ export class ReminderService {
   }
 
   private async round(): Promise<void> {
-    const { timeZone } = this.account.profile.user.getState();
+    const { locale, timeZone } = this.account.profile.user.getState();
+    const wording = { locale, showsNames: await showsDrugNames.get(this.account.vault) };
     let state: ScheduleState | undefined;
     try {
       await planOrderedTests(this.account, localDay(this.ports.clock.now(), timeZone));
       state = await this.schedule.refresh();
     } finally {
       // A phone with no room to store new doses must still ring for them.
-      await this.arm(state ?? (await this.schedule.draft()));
+      await this.arm(state ?? (await this.schedule.draft()), wording);
     }
   }
 
-  private async arm(state: ScheduleState): Promise<void> {
-    const { vault, profile } = this.account;
-    const { locale } = profile.user.getState();
+  private async arm(state: ScheduleState, wording: Wording): Promise<void> {
     const plan = planReminders(state, this.ports.notifications.capacity - PLACES_FOR_THE_TEST);
 
-    await this.prepare(locale);
+    await this.prepare(wording.locale);
     const permission = await this.readPermission();
     if (permission !== this.status.getState().permission) this.alarms.forget();
     this.status.setState({ permission, isNeeded: plan.upcoming.length > 0 });
 
     // Armed without permission too: it can be granted in the settings while the app is closed.
-    await this.alarms.follow(plan, { locale, showsNames: await showsDrugNames.get(vault) });
+    await this.alarms.follow(plan, wording);
     this.status.setState({ setUntil: plan.setUntil });
   }
 
