@@ -22,13 +22,14 @@ import type { DoseActions } from './use-dose-actions';
 /** Fixed, so that an answer moves no row under the finger. */
 const CONTROLS_WIDTH = { en: 148, ru: 176 };
 const MARGINS_WIDTH = 68;
+const LETTERS_IN_AN_AMOUNT = 10;
 const LETTER_WIDTH = { en: 9, ru: 10 };
 
 /** Whether a group's buttons go under the names, so that no name breaks inside a word. */
 export function useIsStacked(doses: DoseEvent[]): boolean {
   const locale = useLocale();
   const words = doses.flatMap(({ name }) => name.split(/[\s-]/));
-  const letters = Math.max(...words.map((word) => word.length));
+  const letters = Math.max(LETTERS_IN_AN_AMOUNT, ...words.map((word) => word.length));
   return useCramped(MARGINS_WIDTH + CONTROLS_WIDTH[locale] + letters * LETTER_WIDTH[locale]);
 }
 
