@@ -71,11 +71,15 @@ test(
       await button(doctors, 'Send instruction').click();
       await expect(field(doctors, 'Message')).toBeVisible();
 
-      await button(patients, 'Instructions, 1 new').click();
+      await expect(button(patients, 'Instructions, 1 new')).toBeVisible();
+      await tab(patients, 'Home').click();
+      await button(patients, /^1 new instruction/).click();
       await expect(text(patients, 'Withdrawn · 1')).toBeVisible();
       await expect(card(patients, 'Blood count')).toContainText(/Test on .*8 March/);
       await button(patients, 'Acknowledge').click();
       await expect(text(patients, 'Acknowledged · 1')).toBeVisible();
+      await button(patients, 'Back').click();
+      await expect(field(patients, 'Message')).toBeVisible();
     });
   },
 );

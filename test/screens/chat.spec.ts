@@ -65,6 +65,9 @@ tour('Chat and instructions', async ({ clinic, story, shoot, t }) => {
   await doctors.context().setOffline(false);
   await expect(text(doctors, t('errors.message_changed'))).toBeVisible();
   await shoot(doctors, 'chat-doctor');
+  await tab(doctors, t('account.tabs.patients')).click();
+  await button(doctors, t('sync.refused', { count: 1 })).click();
+  await button(dialog(doctors), t('chat.alert.open')).last().click();
   await button(doctors, t('common.retry')).click();
   await expect(row(patients, answer)).toBeHidden();
   await row(patients, t('instructions.title')).first().click();

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePorts, useUser } from '../../session/app-context';
 import { useToast } from '../../ui/overlay/toast';
+import { chatTabPath } from './use-thread-path';
 
 /** Shows what the push gateway delivers, if there is one, unless that thread is on screen. */
 export function ChatAlerts(): null {
@@ -19,7 +20,7 @@ export function ChatAlerts(): null {
   useEffect(
     () =>
       push?.onMessage(({ threadId, kind }) => {
-        const path = role === 'patient' ? '/chat' : `/chat/${threadId}`;
+        const path = chatTabPath(role, threadId);
         if (pathname.endsWith(path)) return;
         toast.show(t(`chat.alert.${kind === 'instruction' ? kind : 'message'}`), {
           label: t('chat.alert.open'),

@@ -11,19 +11,21 @@ import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/overlay/sheet';
 import { useToast } from '../../ui/overlay/toast';
 import { Text } from '../../ui/text';
+import { RefusedMessages } from '../chat/refused-messages';
 import { FailedUploads } from '../files/failed-uploads';
 import { RefusedChanges } from './refused-changes';
 import { useRecordTitle } from './use-record-title';
 
 export function SyncSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { sync, socket } = useAccount();
+  const { sync, socket, chat } = useAccount();
   const toast = useToast();
   const count = useUnsentCount().data?.total ?? 0;
   const [isSyncing, startSyncing] = useTransition();
 
   async function syncNow(): Promise<void> {
     socket.open();
+    void chat.run();
     if (!(await sync.run())) toast.error(new UnreachableError());
   }
 
@@ -42,6 +44,7 @@ export function SyncSheet({ onClose }: { onClose: () => void }): ReactNode {
     >
       <View className="gap-2.5">
         <RefusedChanges />
+        <RefusedMessages onLeave={onClose} />
         <FailedUploads />
         <OverruledEdits />
         <Text color="muted">{t('sync.explanation')}</Text>

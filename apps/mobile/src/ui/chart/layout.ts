@@ -1,1 +1,0 @@
-export type { ChartBand, ChartData, ChartMarker, ChartPoint } from '@glomera/shared';
