@@ -133,14 +133,15 @@ function acknowledge(held: Message, revision: number, context: ChangeContext): M
 }
 
 function resolve(held: Message | null, change: MessageChange, context: ChangeContext): Message {
-  if (held && change.action === 'acknowledge') return acknowledge(held, change.revision, context);
-  if (held && held.senderId !== context.actorId) throw new ApiError('not_your_message');
+  if (held && change.action !== 'acknowledge' && held.senderId !== context.actorId)
+    throw new ApiError('not_your_message');
   if (change.action === 'send') return held ?? newMessage(change.id, change.content, context);
   if (change.action === 'instruct') return held ?? instruct(change, context);
   // A deletion can overtake its message. It takes the id, so the message then counts as a repeat.
   if (change.action === 'delete')
     return remove(held ?? newMessage(change.id, BLANK, context), context);
   if (!held) throw new ApiError('not_found');
+  if (change.action === 'acknowledge') return acknowledge(held, change.revision, context);
   return change.action === 'edit' ? edit(held, change, context.at) : amend(held, change, context);
 }
 
