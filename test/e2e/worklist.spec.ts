@@ -1,6 +1,6 @@
 import { addDays, daySortTime, linkRoutes, patientRoutes } from '@glomera/shared';
 import type { Page } from '@playwright/test';
-import { button, choice, dialog, field, tab, text } from './support/controls';
+import { button, choice, dialog, expectRows, field, tab, text } from './support/controls';
 import { egfrRecord, expect, sampleRecord, test, wellbeingRecord } from './support/fixtures';
 
 const ago = (days: number) => addDays('2027-03-01', -days);
@@ -23,17 +23,6 @@ const PAVEL = {
 
 const rows = (page: Page) => page.getByTestId('patient-row');
 
-/** From the top down. The list reuses its elements, so their order in the page says nothing. */
-async function expectRows(page: Page, ...patterns: RegExp[]) {
-  const texts = () =>
-    rows(page).evaluateAll((all) =>
-      all
-        .sort((one, other) => one.getBoundingClientRect().y - other.getBoundingClientRect().y)
-        .map((row) => row.textContent),
-    );
-  await expect.poll(texts).toEqual(patterns.map((pattern) => expect.stringMatching(pattern)));
-}
-
 test(
   'a Critical mark gives advice, and puts the patient first in the list',
   { tag: '@check-08' },
@@ -43,15 +32,15 @@ test(
     const pavel = await clinic.patient(PAVEL);
     await clinic.link(pavel, doctor);
     const [phone, desk] = await Promise.all([clinic.phoneOf(pavel), clinic.phoneOf(doctor)]);
-    await expectRows(desk, /Anna/, /Pavel/);
+    await expectRows(rows(desk), /Anna/, /Pavel/);
 
     await choice(phone, 'Critical').click();
     await expect(text(phone, 'Contact your doctor or emergency services')).toBeVisible();
-    await expectRows(desk, /Pavel Volkov.*Marked Critical today/, /Anna/);
+    await expectRows(rows(desk), /Pavel Volkov.*Marked Critical today/, /Anna/);
     await expect(text(desk, 'Need attention · 2')).toBeVisible();
 
     await desk.getByRole('searchbox').fill(' LEBED ');
-    await expectRows(desk, /Anna Lebedeva.*Creatinine up 100%/);
+    await expectRows(rows(desk), /Anna Lebedeva.*Creatinine up 100%/);
   },
 );
 
@@ -90,7 +79,7 @@ test('a creatinine rise within one stage is advised on offline, tops the list an
     ...[2, 1].map((days) => wellbeingRecord(patient.id, 'bad', ago(days))),
   );
   const [phone, desk] = await Promise.all([clinic.phoneOf(patient), clinic.phoneOf(doctor)]);
-  await expectRows(desk, /Anna/, /Pavel/);
+  await expectRows(rows(desk), /Anna/, /Pavel/);
 
   await button(phone, /^Kidney function/).click();
   await phone.context().setOffline(true);
@@ -105,7 +94,7 @@ test('a creatinine rise within one stage is advised on offline, tops the list an
   await expect(phone.getByText(reason)).toHaveCount(0);
 
   await phone.context().setOffline(false);
-  await expectRows(desk, /Pavel Volkov.*Creatinine up 32%/, /Anna/);
+  await expectRows(rows(desk), /Pavel Volkov.*Creatinine up 32%/, /Anna/);
   await button(desk, /^Pavel/).click();
   await button(desk, 'Review the flag').click();
   await expect(text(dialog(desk), reason)).toBeVisible();
@@ -120,7 +109,7 @@ test('a creatinine rise within one stage is advised on offline, tops the list an
   await tab(phone, 'Home').click();
   await choice(phone, 'Bad').click();
   await expect(text(phone, 'Well-being has been bad three days running.')).toBeVisible();
-  await expectRows(desk, /Pavel Volkov.*Felt bad three days running/, /Anna/);
+  await expectRows(rows(desk), /Pavel Volkov.*Felt bad three days running/, /Anna/);
 });
 
 test('a tacrolimus target gives time in range, a flag and advice', async ({ clinic }) => {

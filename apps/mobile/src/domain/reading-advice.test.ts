@@ -24,6 +24,12 @@ it.each([
   expect(advised('vital', [fever('fever', when)])).toEqual(sources);
 });
 
+it('lets a normal reading end the advice on one from before yesterday', () => {
+  const normal = { ...fever('normal'), value: 36.6 };
+  expect(advised('vital', [fever('fever', { daysOld: 1 }), normal])).toEqual(['fever']);
+  expect(advised('vital', [fever('fever', { daysOld: 2 }), normal])).toEqual([]);
+});
+
 it('names the newest of each kind, urgent ones first', () => {
   const pressure = saved('pressure', { type: 'pressure', systolic: 170, diastolic: 90 });
   expect(advised('vital', [fever('older'), fever('newer'), pressure])).toEqual([

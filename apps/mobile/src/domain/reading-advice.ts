@@ -1,4 +1,5 @@
 import {
+  addDays,
   byLevel,
   checkReadings,
   DAY_MS,
@@ -23,8 +24,15 @@ export function findingsToAdviseOn<K extends ReadingKind>(
     ),
   );
   if (fresh.size === 0) return [];
-  return findingsOf(checkReadings(kind, records, context), context.today).filter(
-    (finding) => fresh.has(finding.source) && finding.kind !== 'critical_mark',
+  const checks = checkReadings(kind, records, context);
+  const hasPassed = (finding: Finding): boolean =>
+    finding.day < addDays(context.today, -1) &&
+    checks.some(
+      (later) => later.kind === finding.kind && later.day > finding.day && !later.verdict,
+    );
+  return findingsOf(checks, context.today).filter(
+    (finding) =>
+      fresh.has(finding.source) && finding.kind !== 'critical_mark' && !hasPassed(finding),
   );
 }
 
