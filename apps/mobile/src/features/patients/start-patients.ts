@@ -26,7 +26,7 @@ export async function startPatients(account: Parts, ports: Ports): Promise<void>
 /** A change is fetched at once. Those that arrive meanwhile share the next refresh. */
 function followChanges(account: Parts, cache: PatientCache): void {
   const { socket, profile } = account;
-  const changed: string[] = [];
+  let changed: string[] = [];
   const refresh = new RetryingTask(async () => {
     await cache.refresh(changed.splice(0));
     await new Promise((resolve) => setTimeout(resolve, REST_MS));
@@ -41,7 +41,10 @@ function followChanges(account: Parts, cache: PatientCache): void {
     socket.on('records.changed', note),
     socket.on('worklist.changed', note),
     socket.on('profile.changed', ({ userId }) => note({ patientId: userId })),
-    socket.on('link.changed', (link) => link.status === 'active' && note(link)),
+    socket.on('link.changed', (link) => {
+      if (link.status === 'active') note(link);
+      else changed = changed.filter((patientId) => patientId !== link.patientId);
+    }),
   );
 }
 
