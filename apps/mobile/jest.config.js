@@ -7,7 +7,6 @@ const UNTRANSPILED = [
   'nativewind',
   'lucide-react-native',
   '@shopify/flash-list',
-  'temporal-',
 ];
 
 const project = (platform) => {

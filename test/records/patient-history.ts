@@ -1,10 +1,10 @@
 import {
   addDays,
   dosesOn,
+  dueInstant,
   LIMITS,
   localDay,
   medicationSchema,
-  wallClockInstant,
   type Day,
   type Instant,
   type Locale,
@@ -46,7 +46,7 @@ function around(middle: number, spread: number, seed: number, decimals = 0) {
 export function patientHistory(patientId: string, options: HistoryOptions) {
   const { now, zone, locale, days = 100, creatinine = 112 } = options;
   const today = localDay(now, zone);
-  const at = (day: Day, time: string) => wallClockInstant(day, time, zone);
+  const at = (day: Day, time: string) => dueInstant(day, time, zone);
   const every = <T>(step: number, make: (day: Day, ago: number) => T | T[]) =>
     Array.from({ length: Math.ceil(days / step) }, (_, index) => 1 + index * step)
       .reverse()

@@ -72,5 +72,4 @@ export * from './text/clinical-words';
 export * from './text/format';
 export * from './time/clock';
 export * from './time/days';
-export * from './time/wall-clock';
 export * from './time/zones';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Instant } from '../time/clock';
 import { addDays, type Day } from '../time/days';
-import { wallClockInstant } from '../time/wall-clock';
+import { startOfDay } from '../time/zones';
 import { doseStatusAt, type DueDose } from './dose-status';
 
 export const doseCountsSchema = z.object({ taken: z.int(), missed: z.int(), skipped: z.int() });
@@ -14,8 +14,8 @@ export function adherenceWindow(
   zone: string,
 ): { from: Instant; to: Instant } {
   return {
-    from: wallClockInstant(addDays(today, 1 - days), '00:00', zone),
-    to: wallClockInstant(addDays(today, 1), '00:00', zone),
+    from: startOfDay(addDays(today, 1 - days), zone),
+    to: startOfDay(addDays(today, 1), zone),
   };
 }
 

@@ -1,29 +1,37 @@
-import { Temporal } from 'temporal-polyfill';
-import { toInstant, type Instant } from './clock';
+import { DAY_MS, MINUTE_MS, toInstant, type Instant } from './clock';
 import type { Day } from './days';
+import { zoneOffsetMs } from './zone-offset';
 
 /** A wall-clock time, `HH:mm`. */
 export type TimeOfDay = string;
 
-function inZone(at: number | Instant, zone: string): Temporal.ZonedDateTime {
+/** What the zone's clocks show: `2027-03-01 08:00`. */
+export function wallClock(at: number | Instant, zone: string): string {
   const epochMs = typeof at === 'number' ? at : Date.parse(at);
-  return Temporal.Instant.fromEpochMilliseconds(epochMs).toZonedDateTimeISO(zone);
+  return toInstant(epochMs + zoneOffsetMs(epochMs, zone))
+    .slice(0, 16)
+    .replace('T', ' ');
 }
 
 export function localDay(at: number | Instant, zone: string): Day {
-  return inZone(at, zone).toPlainDate().toString();
+  return wallClock(at, zone).slice(0, 10);
 }
 
 export function localTime(at: number | Instant, zone: string): TimeOfDay {
-  return inZone(at, zone).toPlainTime().toString({ smallestUnit: 'minute' });
+  return wallClock(at, zone).slice(11);
+}
+
+export function minuteOfDay(time: TimeOfDay): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
 /** A time that a clock change skips moves forward by the gap; a repeated one is the first. */
 export function dueInstant(day: Day, time: TimeOfDay, zone: string): Instant {
-  const wallClock = Temporal.PlainDateTime.from(`${day}T${time}`);
-  return toInstant(
-    wallClock.toZonedDateTime(zone, { disambiguation: 'compatible' }).epochMilliseconds,
-  );
+  const wall = Date.parse(day) + minuteOfDay(time) * MINUTE_MS;
+  const before = zoneOffsetMs(wall - DAY_MS, zone);
+  const after = zoneOffsetMs(wall + DAY_MS, zone);
+  const offset = [before, after].find((each) => zoneOffsetMs(wall - each, zone) === each);
+  return toInstant(wall - (offset ?? before));
 }
 
 export function startOfDay(day: Day, zone: string): Instant {
@@ -31,10 +39,10 @@ export function startOfDay(day: Day, zone: string): Instant {
 }
 
 export function isTimeZone(zone: string): boolean {
-  // Temporal also takes offsets and whole date-times, which follow no clock changes.
+  // Intl may also take an offset, which follows no clock changes.
   if (!/^[A-Za-z][\w+/-]*$/.test(zone)) return false;
   try {
-    inZone(0, zone);
+    zoneOffsetMs(0, zone);
     return true;
   } catch {
     return false;

@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 import {
   ATTACHMENT_EXTENSIONS,
   USUAL_DECIMAL_MARK,
+  wallClock,
   type DecimalMark,
   type Locale,
 } from '@glomera/shared';
@@ -13,7 +14,6 @@ import type { ExportedFile, ExportSource } from '../../domain/export/export-sour
 import { fhirBundle } from '../../domain/export/fhir/bundle';
 import { readme } from '../../domain/export/readme';
 import { RECORD_TABLES } from '../../domain/export/record-tables';
-import { wallClockText } from '../../domain/export/wall-clock-text';
 import { Log } from '../../domain/log';
 import { FileStore } from '../../infrastructure/attachments/file-store';
 import { csvText } from '../../infrastructure/export/csv';
@@ -53,7 +53,7 @@ export class ExportService {
       locale,
       targets,
       now: this.clock.now(),
-      timeText: wallClockText(patient.timeZone),
+      timeText: (at) => (at ? wallClock(at, patient.timeZone) : null),
       files: new Map(files.map((file) => [file.id, file])),
       records: (kind) => this.held.records(scope, kind),
       messages: (only) => this.held.messages(scope, only),

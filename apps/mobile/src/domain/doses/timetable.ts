@@ -3,9 +3,9 @@ import {
   DAY_MS,
   doseEventId,
   dosesOn,
+  dueInstant,
   medicationStatusOn,
   toInstant,
-  wallClockInstant,
   type DailyDose,
   type Day,
   type Instant,
@@ -39,7 +39,7 @@ export function timetable(medication: Medication, days: Day[], zone: string): Ti
       ...dose,
       day,
       id: doseEventId({ medicationId: medication.id, day, slotKey: dose.slotKey }),
-      at: wallClockInstant(day, dose.time, zone),
+      at: dueInstant(day, dose.time, zone),
     })),
   );
 }
@@ -49,7 +49,7 @@ export function nextDoseAfter(regimen: Prescription, after: number, zone: string
   const firstDay = earliestDayAt(after);
   let day = firstDay > regimen.startDate ? firstDay : regimen.startDate;
   for (; medicationStatusOn(regimen, day) === 'active'; day = addDays(day, 1)) {
-    const times = dosesOn(regimen, day).map(({ time }) => wallClockInstant(day, time, zone));
+    const times = dosesOn(regimen, day).map(({ time }) => dueInstant(day, time, zone));
     const [next] = times.filter((at) => at > afterInstant).sort();
     if (next) return next;
   }
