@@ -71,3 +71,7 @@ export function doseRecord(fields: Partial<RecordInput<'dose'>> = {}) {
 export function wellbeingRecord(patientId: string, level: WellbeingLevel, day = '2027-03-01') {
   return sampleRecord('wellbeing', { day, level }, wellbeingEntryId(patientId, day));
 }
+
+export function edited<R extends { data: object }>(record: R, fields: Partial<R['data']>) {
+  return { ...record, data: { ...record.data, ...fields } };
+}
