@@ -26,7 +26,6 @@ export async function startDevBackend({
   });
   const fastify = server.app.getHttpAdapter().getInstance();
   void fastify.register(async (dev) => {
-    dev.setReplySerializer((payload) => JSON.stringify(payload));
     dev.get<{ Querystring: { to?: string } }>('/dev/mail', async ({ query }) => mail.to(query.to));
     dev.post<{ Body: { now: unknown } }>('/dev/clock', async ({ body }) => {
       offset = body.now === null ? 0 : Date.parse(instantSchema.parse(body.now)) - Date.now();

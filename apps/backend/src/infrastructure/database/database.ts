@@ -24,7 +24,9 @@ export class Queries {
 
   /** Timestamps come back as `Instant`, dates as `Day`, and bigints as numbers. */
   async query<Row extends object>(statement: Statement, values: unknown[] = []): Promise<Row[]> {
-    return (await this.client.query<Row>({ ...statement, values })).rows;
+    const { rows } = await this.client.query<Row>({ ...statement, values });
+    // Taken out of the result, which on a busy pool lives on until a full garbage collection.
+    return rows.splice(0);
   }
 }
 

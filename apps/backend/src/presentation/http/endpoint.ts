@@ -6,13 +6,17 @@ import {
   HttpCode,
   RequestMapping,
   RequestMethod,
+  Res,
   type ExecutionContext,
 } from '@nestjs/common';
 import { RouteConfig } from '@nestjs/platform-fastify';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import type { Caller } from '../../domain/access';
-import type { JsonText } from '../../domain/json-text';
+import { JsonText } from '../../domain/json-text';
+import { successBytes, successJson } from '../envelope';
 import { validate } from '../validate';
+import { JSON_TYPE } from './failure.filter';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -32,9 +36,26 @@ export type Reply<R extends Route> = [RouteReply<R>] extends [null]
   ? Promise<void>
   : Promise<RouteReply<R> | JsonText<RouteReply<R>>>;
 
+/**
+ * Sends what the handler returns, in the envelope. Where Nest does the sending, it holds on to the
+ * request and its result until a full garbage collection, which multiplies the heap under load.
+ */
+const SendsEnvelope: MethodDecorator = (target, key, descriptor: PropertyDescriptor) => {
+  const handler = descriptor.value as (...inputs: unknown[]) => unknown;
+  Res()(target, key, handler.length);
+  descriptor.value = async function (this: unknown, ...inputs: unknown[]): Promise<void> {
+    const reply = inputs.pop() as FastifyReply;
+    const data = await handler.apply(this, inputs);
+    void reply
+      .type(JSON_TYPE)
+      .send(data instanceof JsonText ? successBytes(data) : successJson(data));
+  };
+};
+
 /** Serves a shared route, which sets the method, path, status, access and input schemas. */
 export function Endpoint(route: Route): MethodDecorator {
   return applyDecorators(
+    ...(route.reply instanceof z.ZodFile ? [] : [SendsEnvelope]),
     RequestMapping({ method: RequestMethod[route.method], path: route.path }),
     HttpCode(route.status ?? 200),
     RouteConfig({ route }),

@@ -2,10 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { ApiError, LIMITS, MINUTE_MS } from '@glomera/shared';
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { LogController, type FastifyInstance, type FastifyReply } from 'fastify';
-import { JsonText } from '../../domain/json-text';
 import type { Settings } from '../../settings';
-import { failureJson, successBytes, successJson } from '../envelope';
-import { JSON_TYPE, sendFailure } from './failure.filter';
+import { sendFailure } from './failure.filter';
 import { logRequest, type LogStream } from './logging';
 
 /** Replies are health data for an app: never to be cached, sniffed, framed or run as a page. */
@@ -15,22 +13,6 @@ const PROTECTIVE_HEADERS = {
   'strict-transport-security': 'max-age=31536000',
   'x-content-type-options': 'nosniff',
 };
-
-function serialize(payload: unknown, status: number): string | Buffer {
-  if (status >= 400) return failureJson(payload);
-  return payload instanceof JsonText ? successBytes(payload) : successJson(payload);
-}
-
-function useEnvelope(fastify: FastifyInstance): void {
-  // Fastify sends a serializer's bytes as they are, though its types name only strings.
-  fastify.setReplySerializer((payload, status) => serialize(payload, status) as string);
-  // A handler that returns nothing bypasses the serializer.
-  fastify.addHook('onSend', (request, reply, payload, done) => {
-    if (payload !== undefined || !request.routeOptions.config.route) return done(null, payload);
-    void reply.type(JSON_TYPE);
-    done(null, successJson(null));
-  });
-}
 
 export function createHttpAdapter(settings: Settings, stream?: LogStream): FastifyAdapter {
   const adapter = new FastifyAdapter({
@@ -56,6 +38,5 @@ export function createHttpAdapter(settings: Settings, stream?: LogStream): Fasti
     done();
   });
   fastify.addHook('onResponse', logRequest);
-  useEnvelope(fastify);
   return adapter;
 }
