@@ -89,25 +89,35 @@ export class FileClient {
     });
   }
 
+  async download({ id, sizeBytes }: Pick<Attachment, 'id' | 'sizeBytes'>): Promise<Uint8Array> {
+    const stream = await this.stream(attachmentRoutes.download, { params: { attachmentId: id } });
+    const reader = stream.getReader();
+    const bytes = new Uint8Array(sizeBytes);
+    let filled = 0;
+    let part = await reader.read();
+    while (!part.done && filled + part.value.length <= sizeBytes) {
+      bytes.set(part.value, filled);
+      filled += part.value.length;
+      part = await reader.read();
+    }
+    if (part.done && filled === sizeBytes) return bytes;
+    // Any other length is a cut connection or a hotel's login page.
+    void reader.cancel();
+    throw new UnreachableError();
+  }
+
   /** A successful reply whose body has yet to be read. */
   private open<R extends Route>(route: R, input: RouteInput<R>): Promise<Response> {
     return this.api.authorized(async (token) => {
-      const response = await untilStalled((signal) =>
-        this.server.fetch(this.server.url + routeUrl(route, input), {
+      const reply = await untilStalled(async (signal) => {
+        const response = await this.server.fetch(this.server.url + routeUrl(route, input), {
           method: route.method,
           headers: { authorization: `Bearer ${token}` },
           signal,
-        }),
-      );
-      return response.ok ? response : unwrapText<never>(await response.text());
+        });
+        return response.ok ? response : response.text();
+      });
+      return typeof reply === 'string' ? unwrapText<never>(reply) : reply;
     });
-  }
-
-  async download({ id, sizeBytes }: Pick<Attachment, 'id' | 'sizeBytes'>): Promise<Uint8Array> {
-    const response = await this.open(attachmentRoutes.download, { params: { attachmentId: id } });
-    const body = await response.arrayBuffer().catch(() => null);
-    // Anything else is a cut connection or a hotel's login page.
-    if (body?.byteLength !== sizeBytes) throw new UnreachableError();
-    return new Uint8Array(body);
   }
 }
