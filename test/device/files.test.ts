@@ -178,3 +178,27 @@ test('a lab deleted on another phone takes its files, unless a later edit brings
   await reaches(deleted, undefined);
   await expect.poll(() => seenByDoctor(edited)).toEqual(pdfBytes());
 });
+
+test('a file added offline outlasts another phone’s later edit of its lab', async () => {
+  const first = await addScan();
+  await reaches(first, 'done');
+  const second = await TestPhone.of(api, patient);
+  phone.goOffline();
+  const bytes = pdfBytes(2000, 'added offline ');
+  const added = { id: await draft(bytes) };
+  await saveScan(first.labId, [first.id, added.id]);
+
+  api.clock.advance(1000);
+  const stale = await second.account.records.get('lab', first.labId);
+  await saveLab(second.account, first.labId, { ...stale!, conclusion: 'No dilation' });
+  await second.sync();
+  phone.goOnline();
+
+  await reaches(added, 'done');
+  await api.settle();
+  expect(await seenByDoctor(added)).toEqual(bytes);
+  expect(await phone.account.records.get('lab', first.labId)).toMatchObject({
+    conclusion: 'No dilation',
+    attachmentIds: [first.id, added.id],
+  });
+});

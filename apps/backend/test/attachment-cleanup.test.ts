@@ -21,13 +21,18 @@ beforeAll(async () => ({ patient, linkId } = await api.linkedPair()));
 const onDisk = (...files: { objectKey: string }[]) =>
   files.map((file) => existsSync(join(api.settings.filesDirectory, file.objectKey)));
 
-async function writeLab(labId: string, files: { id: string }[] | null) {
+async function writeLab(
+  labId: string,
+  files: { id: string }[] | null,
+  removedAttachmentIds: string[] = [],
+) {
   api.clock.advance(1000);
   const lab = ultrasoundRecord(
     (files ?? []).map((file) => file.id),
     labId,
   );
-  await patient.push({ ...lab, data: files && lab.data, updatedAt: api.clock.instant() });
+  const data = files && { ...lab.data, removedAttachmentIds };
+  await patient.push({ ...lab, data, updatedAt: api.clock.instant() });
   await api.settle();
 }
 
@@ -36,7 +41,7 @@ async function pass(days: number) {
   await api.settle();
 }
 
-it('deletes a file that its lab drops, and the rest with the lab', async () => {
+it('deletes a file only once it is removed, and the rest with the lab', async () => {
   const labId = randomUUID();
   const first = await uploadFile(patient, { labId });
   const listed = { id: randomUUID(), labId };
@@ -45,6 +50,9 @@ it('deletes a file that its lab drops, and the rest with the lab', async () => {
   const notListedYet = await uploadFile(patient, { labId });
 
   await writeLab(labId, [first]);
+  expect(onDisk(second)).toEqual([true]);
+
+  await writeLab(labId, [first], [second.id]);
   expect(onDisk(first, second, notListedYet)).toEqual([true, false, true]);
 
   await writeLab(labId, null);

@@ -32,6 +32,7 @@ const fieldsSchema = z.object({
   timing: z.enum(TIMING_CHOICES).nullable(),
   conclusion: z.string(),
   attachmentIds: z.array(z.string()),
+  removedAttachmentIds: z.array(z.string()),
   /** No input: it carries a problem that belongs to no one field. */
   whole: z.null(),
 });
@@ -72,6 +73,7 @@ export function labFormSchema(type: LabType, today: Day): z.ZodType<RecordData<'
         beforeMorningDose: TIMINGS[fields.timing ?? 'unknown'],
         conclusion: fields.conclusion.trim() || null,
         attachmentIds: fields.attachmentIds,
+        removedAttachmentIds: fields.removedAttachmentIds,
       },
       { error: problemErrorMap },
     );
@@ -126,6 +128,7 @@ export function labFields({ type, edited, today, unitFor }: Start): LabFields {
     timing: edited ? timingOf(edited) : null,
     conclusion: edited?.conclusion ?? '',
     attachmentIds: edited?.attachmentIds ?? [],
+    removedAttachmentIds: [],
     whole: null,
   };
 }

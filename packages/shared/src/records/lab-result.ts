@@ -23,6 +23,9 @@ export const LAB_PANELS: Record<LabType, Readonly<Record<string, Measure>>> = {
   other: {},
 };
 
+/** Bounds a lab's lists of file ids, which grow when edits merge. */
+export const MOST_MERGED_FILES = 100;
+
 export const labTextSchema = textSchema(80).min(1);
 
 const entered = z.object({
@@ -38,6 +41,8 @@ const entered = z.object({
   beforeMorningDose: z.boolean().nullable().default(null),
   conclusion: textSchema(LIMITS.conclusionCharacters).nullable().default(null),
   attachmentIds: z.array(idSchema).max(LIMITS.attachmentsPerLab).default([]),
+  /** Only this takes a file away, since a write that lacks a file may never have seen it. */
+  removedAttachmentIds: z.array(idSchema).max(MOST_MERGED_FILES).default([]),
 });
 
 const stored = entered.extend({ readings: z.record(z.string(), labReadingSchema) });

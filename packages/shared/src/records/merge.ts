@@ -1,4 +1,5 @@
 import type { Instant } from '../time/clock';
+import { MOST_MERGED_FILES } from './lab-result';
 import { isKind, type SyncRecord } from './sync-record';
 
 type Stamp = Instant | null | undefined;
@@ -44,12 +45,26 @@ function mergeWellbeing(
   return { ...latest, data: { ...latest.data, criticalAt } };
 }
 
-/** The later `updatedAt` wins and a tie goes to the stored copy, but for three guarded parts. */
+function mergeLab(stored: SyncRecord<'lab'>, incoming: SyncRecord<'lab'>): SyncRecord {
+  const latest = lastWritten(stored, incoming);
+  const other = (latest === stored ? incoming : stored).data;
+  if (!latest.data || !other) return latest;
+  const removed = new Set([...latest.data.removedAttachmentIds, ...other.removedAttachmentIds]);
+  const added = new Set([...latest.data.attachmentIds, ...other.attachmentIds]);
+  const files = {
+    attachmentIds: [...added].filter((id) => !removed.has(id)).slice(0, MOST_MERGED_FILES),
+    removedAttachmentIds: [...removed].slice(0, MOST_MERGED_FILES),
+  };
+  return { ...latest, data: { ...latest.data, ...files } };
+}
+
+/** The later `updatedAt` wins and a tie goes to the stored copy, but for four guarded parts. */
 export function mergeRecords(stored: SyncRecord, incoming: SyncRecord): SyncRecord {
   if (isKind(stored, 'medication') && isKind(incoming, 'medication'))
     return mergeMedication(stored, incoming);
   if (isKind(stored, 'dose') && isKind(incoming, 'dose')) return mergeDose(stored, incoming);
   if (isKind(stored, 'wellbeing') && isKind(incoming, 'wellbeing'))
     return mergeWellbeing(stored, incoming);
+  if (isKind(stored, 'lab') && isKind(incoming, 'lab')) return mergeLab(stored, incoming);
   return lastWritten(stored, incoming);
 }

@@ -16,7 +16,7 @@ export interface HeldRecord {
   writers: Record<string, { revision: number; decidedAt: Instant | null }>;
 }
 
-/** Kept as sent; kept with other times; or beaten, wholly or in part, by another device's edit. */
+/** Kept as sent; kept with other times or files; or beaten, wholly or in part, by another edit. */
 export type WriteOutcome = 'saved' | 'adjusted' | 'superseded';
 
 export interface ResolvedWrite {
@@ -36,7 +36,8 @@ function clamp(record: SyncRecord, writtenBy: Instant, decidedBy: Instant): Sync
     const regimenUpdatedAt = earlier(record.data.regimenUpdatedAt, decidedBy);
     clamped.data = { ...record.data, regimenUpdatedAt };
   } else if (isKind(record, 'dose') && record.data?.answeredAt) {
-    if (record.data.answeredAt > decidedBy) clamped.data = { ...record.data, answeredAt: decidedBy };
+    if (record.data.answeredAt > decidedBy)
+      clamped.data = { ...record.data, answeredAt: decidedBy };
   } else if (isKind(record, 'wellbeing') && record.data) {
     const { level, criticalAt } = record.data;
     const marked = criticalAt ?? (level === 'critical' ? record.updatedAt : null);
@@ -45,10 +46,18 @@ function clamp(record: SyncRecord, writtenBy: Instant, decidedBy: Instant): Sync
   return clamped;
 }
 
+/** A difference in these alone does not mean that an edit lost. */
+const MERGED_PARTS = {
+  regimenUpdatedAt: null,
+  answeredAt: null,
+  actedAt: null,
+  criticalAt: null,
+  attachmentIds: null,
+  removedAttachmentIds: null,
+};
+
 function contentOf({ data }: SyncRecord): object | null {
-  return (
-    data && { ...data, regimenUpdatedAt: null, answeredAt: null, actedAt: null, criticalAt: null }
-  );
+  return data && { ...data, ...MERGED_PARTS };
 }
 
 function outcomeOf(sent: SyncRecord, kept: SyncRecord): WriteOutcome {

@@ -37,14 +37,13 @@ export function FileFields({ form, picker }: { form: LabForm; picker: FilePickin
   const [isChoosing, setChoosing] = useState(false);
   const ids = field.value;
   const hasRoom = ids.length < MOST;
+  const remove = (removed: string): void => {
+    form.setValue('removedAttachmentIds', [...form.getValues('removedAttachmentIds'), removed]);
+    field.onChange(ids.filter((id) => id !== removed));
+  };
   return (
     <FormCard title={t('files.title')}>
-      {ids.length > 0 && (
-        <FileGrid
-          ids={ids}
-          onRemove={(removed) => field.onChange(ids.filter((id) => id !== removed))}
-        />
-      )}
+      {ids.length > 0 && <FileGrid ids={ids} onRemove={remove} />}
       {hasRoom && (
         <Button
           variant="secondary"
