@@ -60,6 +60,18 @@ it('deletes a file only once it is removed, and the rest with the lab', async ()
   expect(await api.sql('select from attachments where lab_id = $1', labId)).toEqual([]);
 });
 
+it('keeps a lab’s file when a message that names it is deleted', async () => {
+  const file = await uploadFile(patient, { labId: randomUUID() });
+  await writeLab(file.labId!, [file]);
+  const params = { threadId: linkId, id: randomUUID() };
+  await patient.call(messageRoutes.send, {
+    params,
+    body: { id: params.id, attachmentId: file.id },
+  });
+  await patient.call(messageRoutes.remove, { params });
+  expect(onDisk(file)).toEqual([true]);
+});
+
 it('lets a lab and its file arrive two months apart, in either order', async () => {
   const early = await uploadFile(patient, { labId: randomUUID() });
   const awaited = await announceFile(patient, { labId: randomUUID() });

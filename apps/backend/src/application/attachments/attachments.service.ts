@@ -70,7 +70,7 @@ export class AttachmentsService {
 
   async remove(caller: Caller, attachmentId: string): Promise<void> {
     await this.owned(caller, attachmentId);
-    await this.attachments.remove(caller.userId, [attachmentId]);
+    await this.attachments.remove(caller.userId, attachmentId);
   }
 
   private async owned(caller: Caller, attachmentId: string): Promise<Attachment> {

@@ -69,7 +69,7 @@ export class MessagingService {
     );
     await this.realtime.publish([patientId, doctorId], CHANGE_EVENTS[change.action], message);
     if (held?.attachmentId && message.deletedAt)
-      await this.attachments.remove(actorId, [held.attachmentId]);
+      await this.attachments.remove(actorId, held.attachmentId, threadId);
     return message;
   }
 

@@ -66,17 +66,10 @@ export class AttachmentsRepository {
     return completed ?? this.find(attachmentId);
   }
 
-  /** The complete files that a user uploaded. */
-  ownedBy(userId: string): Promise<Attachment[]> {
-    return this.database.orm
-      .select(columns)
-      .from(attachments)
-      .where(and(eq(ownerId, userId), eq(uploadState, 'done')))
-      .orderBy(announcedAt, id);
-  }
-
-  remove(userId: string, ids: string[]): Promise<void> {
-    return this.removeWhere(and(eq(ownerId, userId), inArray(id, ids)));
+  /** With `inThread`, only if the file belongs to that thread. */
+  remove(userId: string, attachmentId: string, inThread?: string): Promise<void> {
+    const isOfThread = inThread === undefined ? undefined : eq(threadId, inThread);
+    return this.removeWhere(and(eq(ownerId, userId), eq(id, attachmentId), isOfThread));
   }
 
   /** Deletes the files that these labs have dropped, or that went with them. */
