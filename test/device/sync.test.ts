@@ -18,10 +18,7 @@ import {
 } from '@glomera/shared';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { pullState } from '../../apps/mobile/src/storage/sync/pull';
-import {
-  discardRecordChange,
-  retryChange,
-} from '../../apps/mobile/src/storage/sync/refused-changes';
+import { discardRecordChange } from '../../apps/mobile/src/storage/sync/refused-changes';
 import { loseReply } from './node-network';
 import { TestPhone } from './test-phone';
 
@@ -89,7 +86,7 @@ describe('the outbox', () => {
     await discardRecordChange(vault, records, second.key);
     expect(await phone.read(paused)).toMatchObject({ status: 'paused' });
     await records.remove('medication', full[0].id);
-    await retryChange(vault, records.outbox, first.key);
+    await records.outbox.retry([first.key]);
     await phone.sync();
     expect(await onServer(added)).toMatchObject({ status: 'active' });
     expect(await phone.unsent()).toEqual({ total: 0, refused: 0 });

@@ -211,10 +211,4 @@ CREATE INDEX "doctor_links_doctor" ON "doctor_links" USING btree ("doctor_id","s
 CREATE INDEX "invite_codes_doctor" ON "invite_codes" USING btree ("doctor_id","expires_at");--> statement-breakpoint
 CREATE INDEX "reviewed_flags_link" ON "reviewed_flags" USING btree ("link_id","reviewed_at");--> statement-breakpoint
 CREATE INDEX "records_changes" ON "records" USING btree ("patient_id","seq");--> statement-breakpoint
-CREATE INDEX "records_window" ON "records" USING btree ("patient_id","kind","sort_time","status");--> statement-breakpoint
-CREATE VIEW "public"."instructions" AS (
-  select id, thread_id, instruction->>'type' as type, instruction->>'status' as status, revision,
-    nullif(instruction->'doseChange', 'null') as dose_change,
-    (instruction->>'revisedAt')::timestamptz as revised_at, read_at,
-    (instruction->>'ackAt')::timestamptz as ack_at, deleted_at as withdrawn_at
-  from messages where kind = 'instruction');
+CREATE INDEX "records_window" ON "records" USING btree ("patient_id","kind","sort_time","status");

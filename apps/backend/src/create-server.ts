@@ -16,7 +16,7 @@ import type { Settings } from './settings';
 
 const MIGRATIONS = `${import.meta.dirname}/../migrations`;
 
-export interface Ports {
+interface Ports {
   clock: Clock;
   /** Where log lines go, if not to standard output. */
   logStream?: LogStream;

@@ -1,2 +1,2 @@
-export { createServer, type Ports, type Server } from './create-server';
+export { createServer, type Server } from './create-server';
 export type { Settings } from './settings';

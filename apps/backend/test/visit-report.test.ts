@@ -118,6 +118,26 @@ it('shows pauses, tapers and deleted drugs, and lists a long regimen whole', asy
   expect(pages.join()).not.toContain('Long over');
 });
 
+it('holds a level against its target as the app and the flags do', async () => {
+  const { patient, doctor } = await api.linkedPair();
+  await doctor.call(targetRoutes.set, {
+    params: { patientId: patient.id, from: '2027-01-01' },
+    body: { min: 6, max: 10 },
+  });
+  const level = (takenAt: string, level: string, beforeMorningDose: boolean | null) =>
+    sampleRecord('lab', { type: 'tacrolimus', takenAt, values: { level }, beforeMorningDose });
+  await patient.push(
+    level('2027-02-01', '7', true),
+    level('2027-02-02', '<8', true),
+    level('2027-02-03', '15', null),
+  );
+  expectToSay(await reportOf(patient), [
+    '1 Feb 2027 7 In target 6–10',
+    '2 Feb 2027 <8 Trough',
+    '3 Feb 2027 15 Above target 6–10',
+  ]);
+});
+
 it('takes today from the patient’s zone', async () => {
   const patient = await api.signUp('patient');
   await patient.call(profileRoutes.update, { body: { timeZone: 'Pacific/Auckland' } });

@@ -4,23 +4,20 @@ import {
   labTextSchema,
   problem,
   problemErrorMap,
+  timingOf,
   typedDayUpTo,
   type Day,
   type LabResult,
   type LabType,
   type Measure,
   type RecordData,
+  type Timing,
   type Unit,
 } from '@glomera/shared';
 import { z } from 'zod';
 
-const TIMINGS = { before: true, after: false, unknown: null };
-export type Timing = keyof typeof TIMINGS;
+const TIMINGS: Record<Timing, boolean | null> = { before: true, after: false, unknown: null };
 export const TIMING_CHOICES = Object.keys(TIMINGS) as Timing[];
-
-export function timingOf({ beforeMorningDose }: LabResult): Timing {
-  return TIMING_CHOICES.find((timing) => TIMINGS[timing] === beforeMorningDose) ?? 'unknown';
-}
 
 const fieldsSchema = z.object({
   takenAt: z.string(),

@@ -1,4 +1,4 @@
-import { searchKey, searchWords, type DoctorLink, type PatientSummary } from '@glomera/shared';
+import { nameMatcher, type DoctorLink, type PatientSummary } from '@glomera/shared';
 
 type Heading = 'attention' | 'waiting' | 'others' | 'all';
 
@@ -15,14 +15,9 @@ export interface Roster {
   needAttention: number;
 }
 
-function matches(search: string): (name: string) => boolean {
-  const words = searchWords(search);
-  return (name) => words.every((word) => searchKey(name).includes(word));
-}
-
 /** Searches the rows that the device holds. */
 export function searchRoster({ patients: all }: Roster, search: string): Roster {
-  const isMatch = matches(search);
+  const isMatch = nameMatcher(search);
   const patients = all.filter(({ displayName }) => isMatch(displayName));
   const needAttention = patients.filter(({ level }) => level).length;
   return { patients, total: patients.length, needAttention };
@@ -41,7 +36,7 @@ export function worklistItems(
   const rows = [...new Map(patients.map((each) => [each.patientId, each]))].map(
     ([key, patient]) => ({ type: 'patient', key, patient }) as const,
   );
-  const isMatch = matches(search);
+  const isMatch = nameMatcher(search);
   const requests = pending
     .filter(({ peer }) => isMatch(peer.displayName))
     .map((link) => ({ type: 'request', key: link.id, link }) as const);

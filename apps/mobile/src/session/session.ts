@@ -9,6 +9,7 @@ import {
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { HttpClient } from '../api/http-client';
+import { waitAtMost } from '../domain/wait-at-most';
 import type { CorePorts } from '../platform/ports';
 import { Database } from '../storage/database';
 import { storedUser } from '../storage/profile-store';
@@ -20,7 +21,7 @@ const ENCRYPTION_KEY = 'encryption-key';
 const SIGN_IN = 'sign-in';
 const SIGN_OUT_WAIT_MS = 3 * SECOND_MS;
 
-export interface SessionState<Account> {
+interface SessionState<Account> {
   /** `unreadable`: the device's storage would not open. Nothing was changed, so it can be retried. */
   storage: 'opening' | 'open' | 'unreadable';
   account: Account | null;
@@ -98,19 +99,13 @@ export class Session<Account extends CoreAccount> {
   signOut(): Promise<void> {
     return this.turn.runExclusive(async () => {
       const told = this.state.getState().account?.api.call(authRoutes.signOut, {});
-      await new Promise<void>((proceed) => {
-        const timer = setTimeout(proceed, SIGN_OUT_WAIT_MS);
-        void Promise.allSettled([told]).then(() => {
-          clearTimeout(timer);
-          proceed();
-        });
-      });
+      await waitAtMost(SIGN_OUT_WAIT_MS, told);
       await this.wipe();
     });
   }
 
   private async restore(): Promise<void> {
-    // A read that throws is not a missing key, so it ends here with nothing wiped.
+    // A locked keychain throws here, before anything is wiped.
     const [key, signIn] = await Promise.all([
       this.ports.secureStore.getItem(ENCRYPTION_KEY),
       this.ports.secureStore.getItem(SIGN_IN),

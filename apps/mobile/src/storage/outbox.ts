@@ -5,7 +5,7 @@ import type { SealedRow, Transaction, Vault } from './vault';
 
 export const OUTBOX_TOPIC = 'outbox';
 
-export interface QueuedChange<Payload> {
+interface QueuedChange<Payload> {
   /** A later change with the same key replaces this one, and goes to the back. */
   key: string;
   payload: Payload;
@@ -101,6 +101,14 @@ export class Outbox<Payload> {
   async refuse(transaction: Transaction, revision: number, reason: ErrorCode): Promise<void> {
     await transaction.query('UPDATE outbox SET refusal = ? WHERE revision = ?', [reason, revision]);
     transaction.touch(OUTBOX_TOPIC);
+  }
+
+  /** Puts refused entries back in the queue. */
+  retry(keys: string[]): Promise<void> {
+    return this.vault.write(async (transaction) => {
+      const entries = await this.find(transaction, keys);
+      await this.queue(transaction, [...entries.values()]);
+    });
   }
 
   /** Changes what an entry holds without making it a new write. */

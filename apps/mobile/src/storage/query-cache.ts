@@ -1,6 +1,6 @@
 import { ApiError, SECOND_MS } from '@glomera/shared';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -17,7 +17,7 @@ export const QUERY_CACHE_KEY = 'query-cache';
 // Android reads a row of 2 MB at most. A character takes up to three bytes, and base64 adds a third.
 const MOST_CHARACTERS_SAVED = 500_000;
 
-export interface QueryCache {
+interface QueryCache {
   client: QueryClient;
   close(): void;
 }
@@ -38,6 +38,12 @@ function createClient(): QueryClient {
     retry: (failures, error) => failures < 1 && !(error instanceof ApiError),
   });
   return client;
+}
+
+/** Invalidating alone would let a first read that began before the change stand as fresh. */
+export async function readAgain(client: QueryClient, filters: QueryFilters): Promise<void> {
+  await client.cancelQueries(filters);
+  await client.invalidateQueries(filters);
 }
 
 function newestThatFit(saved: PersistedClient): PersistedClient {
@@ -103,8 +109,7 @@ export async function openQueryCache(vault: Vault, store: KeyValueStore): Promis
       predicate: ({ queryKey }: { queryKey: readonly unknown[] }) =>
         (queryKey[1] as string[]).some((topic) => topics.has(topic)),
     };
-    // Invalidating alone would let a first read that began before the change stand as fresh.
-    void client.cancelQueries(touched).then(() => client.invalidateQueries(touched));
+    void readAgain(client, touched);
   });
 
   return {

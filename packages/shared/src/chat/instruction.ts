@@ -42,7 +42,6 @@ export const instructionSchema = z.object({
   withdrawnAt: instantSchema.nullable(),
 });
 
-export type InstructionType = z.infer<typeof instructionTypeSchema>;
 export type InstructionContent = z.infer<typeof instructionContentSchema>;
 export type InstructionInput = z.input<typeof instructionContentSchema>;
 export type Instruction = z.infer<typeof instructionSchema>;

@@ -25,7 +25,7 @@ export const trendsSchema = z.object({
 
 export type Trends = z.infer<typeof trendsSchema>;
 
-export interface TrendSources {
+interface TrendSources {
   egfr: Pick<EgfrResult, 'sampleDate' | 'egfr'>[];
   doses: Pick<DoseEvent, 'day' | 'dueAt' | 'status'>[];
   wellbeing: Pick<WellbeingEntry, 'day' | 'level'>[];

@@ -8,12 +8,12 @@ const ACUTE_RISE_MGDL = 0.3;
 const URGENT_RATIO = 1.5;
 const WATCH_RATIO = 1.25;
 
-export interface CreatinineResult {
+interface CreatinineResult {
   measuredAt: Instant;
   creatinineMgdl: number;
 }
 
-export interface CreatinineRise {
+interface CreatinineRise {
   level: 'watch' | 'urgent';
   /** What the result rose from: the baseline, or the lowest result of that period. */
   over: 'baseline' | 'week' | 'two_days';

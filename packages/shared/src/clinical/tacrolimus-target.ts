@@ -18,7 +18,7 @@ export const tacrolimusTargetSchema = targetRangeSchema.safeExtend({ from: daySc
 
 export type TacrolimusTarget = z.infer<typeof tacrolimusTargetSchema>;
 
-export interface Trough {
+interface Trough {
   day: Day;
   level: number;
 }

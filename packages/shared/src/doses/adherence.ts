@@ -7,6 +7,10 @@ import { doseStatusAt, type DueDose } from './dose-status';
 export const doseCountsSchema = z.object({ taken: z.int(), missed: z.int(), skipped: z.int() });
 export type DoseCounts = z.infer<typeof doseCountsSchema>;
 
+export const DOSE_OUTCOMES = ['taken', 'missed', 'skipped'] as const;
+/** In days. */
+export const ADHERENCE_PERIODS = [7, 30, 90] as const;
+
 /** "The last `days` days": the patient's local days up to and including today. `to` is exclusive. */
 export function adherenceWindow(
   days: number,

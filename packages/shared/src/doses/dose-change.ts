@@ -3,9 +3,10 @@ import { problem } from '../input/problem';
 import { LIMITS } from '../limits';
 import { idSchema, timeOfDaySchema } from '../primitives';
 import { doseAmountSchema, regimenSchema, slotKeySchema } from '../records/medication';
+import { compareText } from '../text/compare-text';
 import type { Instant } from '../time/clock';
 import type { Day } from '../time/days';
-import { amountsOn, type Prescription } from './regimen';
+import { amountsOn, medicationStatusOn, type Prescription } from './regimen';
 
 /** A medication's new amounts, as an instruction carries them. It reads without the medication. */
 export const doseChangeSchema = z.object({
@@ -51,7 +52,7 @@ export function unchangedDoses(medication: Prescription & { id: string }, today:
 
 /** The ordered doses from morning to night. */
 export function orderedDoses({ doses }: DoseChange): DoseChange['doses'] {
-  return [...doses].sort((one, other) => (one.time < other.time ? -1 : 1));
+  return [...doses].sort((one, other) => compareText(one.time, other.time));
 }
 
 /**
@@ -72,6 +73,16 @@ export function isDoseChangeApplied(
     doseUnit === doseChange.doseUnit &&
     amountsOf(amountsOn(medication, today)) === amountsOf(orderedDoses(doseChange))
   );
+}
+
+/** Nothing is left to apply to a medication that has ended or is gone. */
+export function isLeftToApply(
+  order: DoseOrder,
+  medication: Prescription | undefined,
+  today: Day,
+): boolean {
+  if (!medication || medicationStatusOn(medication, today) === 'ended') return false;
+  return !isDoseChangeApplied(order, medication, today);
 }
 
 /** Each drug's newest instruction that is not withdrawn. Older ones are neither offered nor owed. */

@@ -1,4 +1,5 @@
 import type { Locale } from '../api/profile';
+import { withDecimalMark } from '../text/decimal-mark';
 import type { Day } from '../time/days';
 import { amountsOn, type Prescription } from './regimen';
 
@@ -56,7 +57,7 @@ export function doseUnitText(unit: string, locale: Locale): string {
 export function doseText(amounts: number | number[], unit: string, locale: Locale): string {
   const all = [amounts].flat();
   const shown = new Set(all).size === 1 ? all.slice(0, 1) : all;
-  const numbers = shown.join(' + ').replaceAll('.', locale === 'ru' ? ',' : '.');
+  const numbers = shown.map((amount) => withDecimalMark(amount, locale)).join(' + ');
   return `${numbers}\u00a0${doseUnitText(unit, locale)}`;
 }
 

@@ -1,4 +1,5 @@
 import type { Regimen } from '../records/medication';
+import { compareText } from '../text/compare-text';
 import type { Instant } from '../time/clock';
 import { daysBetween, weekdayOf, type Day } from '../time/days';
 import type { TimeOfDay } from '../time/zones';
@@ -21,7 +22,7 @@ export function amountsOn(regimen: Prescription, day: Day): DailyDose[] {
       time: regimen.times[index] as TimeOfDay,
       amount: step?.amounts[index] ?? slot.amount ?? regimen.doseAmount,
     }))
-    .sort((one, other) => (one.time < other.time ? -1 : 1));
+    .sort((one, other) => compareText(one.time, other.time));
 }
 
 /** A medication has ended once its last day is over, whatever status it was saved with. */
@@ -51,8 +52,8 @@ export function criticalFirst(
   one: Pick<Regimen, 'critical' | 'name'>,
   other: Pick<Regimen, 'critical' | 'name'>,
 ): number {
-  const [first, second] = [one.name.toLowerCase(), other.name.toLowerCase()];
   return (
-    Number(other.critical) - Number(one.critical) || Number(first > second) - Number(first < second)
+    Number(other.critical) - Number(one.critical) ||
+    compareText(one.name.toLowerCase(), other.name.toLowerCase())
   );
 }

@@ -1,5 +1,5 @@
 import type { Instruction } from '../chat/instruction';
-import { isDoseChangeApplied, newestDoseOrders } from '../doses/dose-change';
+import { isLeftToApply, newestDoseOrders } from '../doses/dose-change';
 import { doseStatusAt } from '../doses/dose-status';
 import { medicationStatusOn } from '../doses/regimen';
 import type { DoseEvent, Medication } from '../records/kinds';
@@ -98,11 +98,7 @@ export function checkDoseChanges(
   return [...inWordsOnly, ...newestDoseOrders(instructions)].flatMap((order) => {
     const { id, revision, revisedAt, status, title, doseChange } = order;
     const drug = medications.find((each) => each.id === doseChange?.medicationId);
-    const isUnapplied =
-      drug &&
-      medicationStatusOn(drug, today) !== 'ended' &&
-      !isDoseChangeApplied(order, drug, today);
-    const isOwed = status === 'open' || isUnapplied;
+    const isOwed = status === 'open' || isLeftToApply(order, drug, today);
     if (!isOwed || now - Date.parse(revisedAt) < DOSE_CHANGE_DUE_MS) return [];
     const rule = status === 'open' ? 'not_acknowledged' : 'not_applied';
     return condition('instruction', `${id} ${revision}`, localDay(revisedAt, timeZone), {

@@ -4,7 +4,7 @@ const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const SPACED_THOUSANDS = /^[+-]?\d{1,3}( \d{3})+([.,]\d*)?$/;
 const COMMA_OR_THOUSANDS = /^[1-9]\d{0,2},\d{3}$/;
 
-export interface DecimalOptions {
+interface DecimalOptions {
   /** Set where values reach a thousand, so that `1,000` has two readings and is refused. */
   mayBeThousands?: boolean;
 }

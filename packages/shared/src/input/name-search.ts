@@ -12,3 +12,8 @@ export function searchWords(typed: string): string[] {
     .split(/[\s,]+/)
     .filter(Boolean);
 }
+
+export function nameMatcher(typed: string): (name: string) => boolean {
+  const words = searchWords(typed);
+  return (name) => words.every((word) => searchKey(name).includes(word));
+}

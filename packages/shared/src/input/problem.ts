@@ -60,9 +60,9 @@ export const PROBLEM_CODES = [
 ] as const;
 
 export type ProblemCode = (typeof PROBLEM_CODES)[number];
-export type ProblemValues = Record<string, number | string>;
+type ProblemValues = Record<string, number | string>;
 
-export interface Problem {
+interface Problem {
   code: ProblemCode;
   values: ProblemValues;
 }

@@ -6,7 +6,7 @@ import { problem, type Reading } from './problem';
 import { readTimeOfDay } from './time-of-day';
 
 /** A form field that holds text and yields what `read` makes of it. Pipe it into the rule. */
-export function typedField<T>(read: (text: string) => Reading<T>): z.ZodType<T, string> {
+function typedField<T>(read: (text: string) => Reading<T>): z.ZodType<T, string> {
   return z.string().transform((text, context) => {
     const reading = read(text);
     if ('value' in reading) return reading.value;

@@ -1,4 +1,5 @@
 import type { DoseEvent } from '../records/kinds';
+import { compareText } from '../text/compare-text';
 import type { Instant } from '../time/clock';
 import { addDays, daySortTime, type Day } from '../time/days';
 
@@ -28,7 +29,7 @@ function dailyTotals(doses: readonly Dose[]): DailyDoseChange[] {
     const amount = total.unit === unit ? Number((total.amount + added).toFixed(6)) : NaN;
     totals.set(day, { ...total, amount });
   }
-  return [...totals.values()].sort((one, other) => (one.day < other.day ? -1 : 1));
+  return [...totals.values()].sort((one, other) => compareText(one.day, other.day));
 }
 
 function isSame(one: DailyDoseChange, other: DailyDoseChange | undefined): boolean {

@@ -1,14 +1,11 @@
 import type { Locale } from '../api/profile';
 import type { LabResult, Vital } from '../records/kinds';
 import { LAB_PANELS } from '../records/lab-result';
+import { withDecimalMark } from '../text/decimal-mark';
 import { LAB_NAMES } from './lab-names';
 import type { LabReading } from './lab-reading';
 
 const SIGNS = { '<': '<', '<=': '≤', '>': '>', '>=': '≥' };
-
-function withDecimalMark(number: number | string, locale: Locale): string {
-  return String(number).replace('.', locale === 'ru' ? ',' : '.');
-}
 
 /** `<2`, `2–4` or `Trace`, without the unit. */
 export function readingText(reading: LabReading, locale: Locale): string {

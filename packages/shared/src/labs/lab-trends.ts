@@ -1,6 +1,7 @@
 import type { Locale } from '../api/profile';
 import { convertUnit, type Unit } from '../clinical/measures';
 import type { LabResult } from '../records/kinds';
+import { compareText } from '../text/compare-text';
 import type { Day } from '../time/days';
 import { readingText } from './lab-text';
 
@@ -25,7 +26,7 @@ export function labTrend(
       const reading = lab.readings[key];
       return reading?.form === 'number' ? { lab, reading } : [];
     })
-    .sort((one, other) => (order(one.lab) < order(other.lab) ? -1 : 1));
+    .sort((one, other) => compareText(order(one.lab), order(other.lab)));
   const unit = numbers.at(-1)?.reading.unit;
   if (!unit) return { points: [] };
 

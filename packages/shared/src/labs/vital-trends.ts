@@ -1,6 +1,7 @@
 import { convertUnit, type Unit } from '../clinical/measures';
 import type { Vital } from '../records/kinds';
 import { vitalQuantities, type VitalType } from '../records/vital';
+import { compareText } from '../text/compare-text';
 import type { Instant } from '../time/clock';
 
 /** One kind of reading over time, oldest first, all in the unit of the newest. */
@@ -15,7 +16,7 @@ export function vitalTrend(
       const second = series === 'pressure' && vital.type === series ? vital.diastolic : undefined;
       return quantity ? { ...quantity, at: vital.measuredAt, second } : [];
     })
-    .sort((one, other) => (one.at < other.at ? -1 : 1));
+    .sort((one, other) => compareText(one.at, other.at));
   const unit = readings.at(-1)?.unit;
   if (!unit) return { points: [] };
   return {

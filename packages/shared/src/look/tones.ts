@@ -1,4 +1,5 @@
 import type { Stage } from '../clinical/egfr';
+import type { LevelStanding } from '../labs/level-standing';
 import type { WellbeingLevel } from '../records/wellbeing-entry';
 import type { ColorName } from './palette';
 
@@ -29,4 +30,13 @@ export const WELLBEING_TONES: Record<WellbeingLevel, Tone> = {
   normal: 'neutral',
   bad: 'watch',
   critical: 'urgent',
+};
+
+export const STANDING_TONES: Record<LevelStanding, Tone> = {
+  within: 'steady',
+  below: 'watch',
+  above: 'watch',
+  before: 'neutral',
+  after: 'neutral',
+  unknown: 'neutral',
 };

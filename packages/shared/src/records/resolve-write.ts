@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import { stampAfter, type Instant } from '../time/clock';
+import { earlierOf, stampAfter, type Instant } from '../time/clock';
 import { decidedAt, mergeRecords } from './merge';
 import { isKind, type SyncRecord } from './sync-record';
 
@@ -19,21 +19,19 @@ export interface HeldRecord {
 /** Kept as sent; kept with other times or files; or beaten, wholly or in part, by another edit. */
 export type WriteOutcome = 'saved' | 'adjusted' | 'superseded';
 
-export interface ResolvedWrite {
+interface ResolvedWrite {
   held: HeldRecord;
   /** False when there is nothing to store. */
   changed: boolean;
   outcome: WriteOutcome;
 }
 
-const earlier = (one: Instant, other: Instant): Instant => (one < other ? one : other);
-
 /** A fast clock must not make a write that beats every edit until that time comes. */
 function clamp(record: SyncRecord, writtenBy: Instant, decidedBy: Instant): SyncRecord {
-  const clamped = { ...record, updatedAt: earlier(record.updatedAt, writtenBy) };
-  if (record.undoneAt) clamped.undoneAt = earlier(record.undoneAt, decidedBy);
+  const clamped = { ...record, updatedAt: earlierOf(record.updatedAt, writtenBy) };
+  if (record.undoneAt) clamped.undoneAt = earlierOf(record.undoneAt, decidedBy);
   if (isKind(record, 'medication') && record.data) {
-    const regimenUpdatedAt = earlier(record.data.regimenUpdatedAt, decidedBy);
+    const regimenUpdatedAt = earlierOf(record.data.regimenUpdatedAt, decidedBy);
     clamped.data = { ...record.data, regimenUpdatedAt };
   } else if (isKind(record, 'dose') && record.data?.answeredAt) {
     if (record.data.answeredAt > decidedBy)
@@ -41,7 +39,7 @@ function clamp(record: SyncRecord, writtenBy: Instant, decidedBy: Instant): Sync
   } else if (isKind(record, 'wellbeing') && record.data) {
     const { level, criticalAt } = record.data;
     const marked = criticalAt ?? (level === 'critical' ? record.updatedAt : null);
-    clamped.data = { ...record.data, criticalAt: marked && earlier(marked, writtenBy) };
+    clamped.data = { ...record.data, criticalAt: marked && earlierOf(marked, writtenBy) };
   }
   return clamped;
 }

@@ -46,6 +46,11 @@ export function isKind<K extends RecordKind>(record: SyncRecord, kind: K): recor
   return record.kind === kind;
 }
 
+/** Unique among one patient's records. */
+export function recordKey({ kind, id }: Pick<SyncRecord, 'kind' | 'id'>): string {
+  return `${kind}/${id}`;
+}
+
 export function sortTimeOf<K extends RecordKind>({ kind, data }: SyncRecord<K>): Instant | null {
   return data ? RECORD_RULES[kind].sortTime(data) : null;
 }

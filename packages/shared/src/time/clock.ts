@@ -24,6 +24,9 @@ export function toInstant(epochMs: number): Instant {
   return spelled.instant;
 }
 
+export const earlierOf = (one: Instant, other: Instant): Instant => (one < other ? one : other);
+export const laterOf = (one: Instant, other: Instant): Instant => (one > other ? one : other);
+
 /** Now, or just after `previous` if the clock is behind it: an edit outranks what it edits. */
 export function stampAfter(previous: Instant | null | undefined, now: number): Instant {
   return toInstant(previous ? Math.max(now, Date.parse(previous) + 1) : now);

@@ -6,7 +6,6 @@ import { ProcessBus } from '../../infrastructure/realtime/process-bus';
 
 /** A signed-in socket on this process. */
 export interface Connection {
-  readonly id: string;
   readonly caller: Caller;
   send(frame: string): void;
   close(reason: 'unauthenticated' | 'unavailable'): void;

@@ -10,7 +10,7 @@ import { Jobs } from '../../infrastructure/jobs/jobs';
 import { RecordBacklogRepository } from '../../infrastructure/records/record-backlog.repository';
 import { AccessService } from '../access/access.service';
 
-export interface RecordListener {
+interface RecordListener {
   kinds: readonly RecordKind[];
   /** Narrows the writes that are worth a call. Others of its kinds may still come along. */
   wakesOn?(record: SyncRecord, before: SyncRecord | undefined): boolean;

@@ -21,7 +21,7 @@ import { RecordListeners } from './record-listeners';
 
 const compiledSchema = z.compile(syncRecordSchema);
 
-export interface Candidate {
+interface Candidate {
   record: unknown;
   origin: WriteOrigin | null;
 }

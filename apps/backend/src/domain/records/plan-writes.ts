@@ -1,7 +1,9 @@
 import {
   ApiError,
+  groupBy,
   isKind,
   LIMITS,
+  recordKey,
   resolveWrite,
   type Failure,
   type HeldRecord,
@@ -34,25 +36,11 @@ function isActiveMedication(record: SyncRecord): boolean {
   return isKind(record, 'medication') && record.data?.status === 'active';
 }
 
-export function recordKey({ kind, id }: SyncRecord): string {
-  return `${kind}/${id}`;
-}
-
-export function groupByRecord(writes: Write[]): Target[] {
-  const targets = new Map<string, Target>();
-  for (const write of writes) {
-    const key = recordKey(write.record);
-    const target = targets.get(key);
-    if (target) target.writes.push(write);
-    else
-      targets.set(key, {
-        kind: write.record.kind,
-        id: write.record.id,
-        writes: [write],
-        stored: null,
-      });
-  }
-  return [...targets.values()];
+export function groupByRecord(all: Write[]): Target[] {
+  return [...groupBy(all, ({ record }) => recordKey(record)).values()].map((writes) => {
+    const { kind, id } = writes[0].record;
+    return { kind, id, writes, stored: null };
+  });
 }
 
 /** Notes the record in `activeIds`, unless it is one active medication too many. */

@@ -1,6 +1,7 @@
 import {
   adherencePercent,
   amountsOn,
+  DOSE_OUTCOMES,
   doseText,
   medicationFormText,
   medicationStatusOn,
@@ -13,8 +14,6 @@ import {
 } from '@glomera/shared';
 import { present } from '../present';
 import { type Cell, type ReportContext, type Section, type Tile } from './report';
-
-const COUNTED = ['taken', 'missed', 'skipped'] as const;
 
 function percentText(counts: DoseCounts | undefined, { format }: ReportContext): string | null {
   const percent = counts ? adherencePercent(counts) : null;
@@ -72,7 +71,7 @@ export function medicationSection(context: ReportContext): Section {
     return [
       { text: drug.name, strong: true, note: drug.critical ? words.critical : '' },
       regimen,
-      ...COUNTED.map((status) => percent && String(doseCounts.get(id)?.[status])),
+      ...DOSE_OUTCOMES.map((status) => percent && String(doseCounts.get(id)?.[status])),
       percent && { text: percent, strong: true },
     ];
   }
@@ -91,7 +90,7 @@ export function medicationSection(context: ReportContext): Section {
   const columns = [
     { title: words.name, width: 130 },
     { title: words.regimen, width: 164 },
-    ...[...COUNTED, 'adherence' as const].map((count) => ({
+    ...[...DOSE_OUTCOMES, 'adherence' as const].map((count) => ({
       title: words[count],
       width: count === 'taken' ? 44 : 58,
       align: 'right' as const,

@@ -39,8 +39,14 @@ const en = {
   },
   egfr: { title: 'Kidney function', method: 'CKD-EPI 2021, rounded down', stage: 'Stage' },
   tacrolimus: {
-    side: { below: 'Below target', above: 'Above target', inside: 'In target' },
-    timing: { before: 'Trough', after: 'After the dose', unknown: 'Timing unknown' },
+    standing: {
+      below: 'Below target',
+      above: 'Above target',
+      within: 'In target',
+      before: 'Trough',
+      after: 'After the dose',
+      unknown: 'Timing unknown',
+    },
     troughs: (count: number, days: number): string => `Troughs in the last ${days} days: ${count}.`,
     variability: 'Variability (CV)',
     timeInRange: 'Time in range',
@@ -113,8 +119,14 @@ const ru: ReportWords = {
   },
   egfr: { title: 'Функция почек', method: 'CKD-EPI 2021, с округлением вниз', stage: 'Стадия' },
   tacrolimus: {
-    side: { below: 'Ниже цели', above: 'Выше цели', inside: 'В пределах' },
-    timing: { before: 'До приёма', after: 'После приёма', unknown: 'Время неизвестно' },
+    standing: {
+      below: 'Ниже цели',
+      above: 'Выше цели',
+      within: 'В пределах',
+      before: 'До приёма',
+      after: 'После приёма',
+      unknown: 'Время неизвестно',
+    },
     troughs: (count, days) => `Измерений до приёма за ${days} дней: ${count}.`,
     variability: 'Вариабельность (CV)',
     timeInRange: 'Время в целевом диапазоне',

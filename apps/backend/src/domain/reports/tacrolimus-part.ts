@@ -3,8 +3,9 @@ import {
   doseText,
   LAB_NAMES,
   labTrend,
+  levelStanding,
   scaleOf,
-  sideOfTarget,
+  STANDING_TONES,
   tacrolimusLevel,
   targetBands,
   targetOn,
@@ -27,21 +28,12 @@ export function followsTacrolimus({ labs, tacrolimusDoses }: ReportContext): boo
   return tacrolimusDoses.length > 0 || labs.some(tacrolimusLevel);
 }
 
-/** Only a known trough is held against the target of its day. */
 function standingOf(lab: LabResult, { targets, words, format }: ReportContext): RichCell {
-  const { timing, side } = words.tacrolimus;
-  if (!lab.beforeMorningDose)
-    return {
-      text: lab.beforeMorningDose === null ? timing.unknown : timing.after,
-      tone: 'neutral',
-    };
-  const [level, target] = [tacrolimusLevel(lab), targetOn(targets, lab.takenAt)];
-  if (!level || !target) return { text: timing.before };
-  const outside = sideOfTarget(level, target);
-  return {
-    text: `${side[outside ?? 'inside']} ${targetText(target, format)}`,
-    tone: outside ? 'watch' : 'steady',
-  };
+  const standing = levelStanding(lab, targets);
+  const tone = STANDING_TONES[standing];
+  const target = tone !== 'neutral' && targetOn(targets, lab.takenAt);
+  const parts = present(words.tacrolimus.standing[standing], target && targetText(target, format));
+  return { text: parts.join(' '), tone };
 }
 
 function statisticsOf({ labs, targets, today, words, format }: ReportContext): string {

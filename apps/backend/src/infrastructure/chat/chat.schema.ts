@@ -1,10 +1,4 @@
-import type {
-  DoseChange,
-  Instruction,
-  InstructionType,
-  MessageKind,
-  Trends,
-} from '@glomera/shared';
+import type { Instruction, MessageKind, Trends } from '@glomera/shared';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -13,7 +7,6 @@ import {
   integer,
   jsonb,
   pgTable,
-  pgView,
   primaryKey,
   text,
   uuid,
@@ -65,24 +58,6 @@ export const messages = pgTable(
       .where(sql`kind = 'instruction'`),
   ],
 );
-
-export const instructions = pgView('instructions', {
-  id: uuid().notNull(),
-  threadId: uuid().notNull(),
-  type: text().$type<InstructionType>().notNull(),
-  status: text().$type<Instruction['status']>().notNull(),
-  revision: integer().notNull(),
-  doseChange: jsonb().$type<DoseChange>(),
-  revisedAt: instant().notNull(),
-  readAt: instant(),
-  ackAt: instant(),
-  withdrawnAt: instant(),
-}).as(sql`
-  select id, thread_id, instruction->>'type' as type, instruction->>'status' as status, revision,
-    nullif(instruction->'doseChange', 'null') as dose_change,
-    (instruction->>'revisedAt')::timestamptz as revised_at, read_at,
-    (instruction->>'ackAt')::timestamptz as ack_at, deleted_at as withdrawn_at
-  from messages where kind = 'instruction'`);
 
 export const presence = pgTable(
   'presence',

@@ -3,14 +3,14 @@ import { toInstant, type Presence } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 
-export interface Sighting {
+interface Sighting {
   userId: string;
   /** The last heartbeat on this process, or null once it holds no socket of the user's. */
   heardAt: number | null;
   seenAt: number;
 }
 
-export type PresenceNews = Presence & { peerIds: string[] };
+type PresenceNews = Presence & { peerIds: string[] };
 
 // The next heartbeat rewrites whatever a database crash loses, so these commits skip the disk.
 const UNHURRIED = `(select set_config('synchronous_commit', 'off', true)) unhurried`;

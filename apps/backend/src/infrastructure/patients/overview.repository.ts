@@ -1,4 +1,5 @@
 import {
+  ADHERENCE_PERIODS,
   adherenceWindow,
   MISSED_AFTER_MS,
   toInstant,
@@ -15,8 +16,6 @@ import { doseCountsJson } from './dose-counts';
 type Standing = Pick<PatientOverview, 'profile' | 'lastSyncAt' | 'flags'> & {
   summary: PatientSummary;
 };
-
-const PERIODS = [7, 30, 90] satisfies (keyof PeriodCounts)[];
 
 const STANDING = {
   name: 'patient_standing',
@@ -36,7 +35,7 @@ const COUNTS = {
   name: 'dose_counts_by_medication',
   text: `
     select split_part(id, '_', 1) as "medicationId", json_build_object(
-      ${PERIODS.map((days, index) => `'${days}', ${doseCountsJson('$2', `$${index + 4}`)}`).join()}
+      ${ADHERENCE_PERIODS.map((days, index) => `'${days}', ${doseCountsJson('$2', `$${index + 4}`)}`).join()}
     ) as counts
     from records where patient_id = $1 and kind = 'dose' and sort_time >= $6 and sort_time < $3
     group by 1`,
@@ -55,7 +54,7 @@ export class OverviewRepository {
     { patientId }: PatientScope,
     { now, today, timeZone }: PatientTime,
   ): Promise<Map<string, PeriodCounts>> {
-    const windows = PERIODS.map((days) => adherenceWindow(days, today, timeZone));
+    const windows = ADHERENCE_PERIODS.map((days) => adherenceWindow(days, today, timeZone));
     const rows = await this.database.query<{ medicationId: string; counts: PeriodCounts }>(COUNTS, [
       patientId,
       toInstant(now - MISSED_AFTER_MS),

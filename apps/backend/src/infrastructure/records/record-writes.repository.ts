@@ -1,8 +1,8 @@
-import { ApiError, toInstant } from '@glomera/shared';
+import { ApiError, recordKey, toInstant } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
 import type { PatientScope } from '../../domain/access';
 import { Clock } from '../../domain/clock';
-import { recordKey, type Versioned } from '../../domain/records/plan-writes';
+import type { Versioned } from '../../domain/records/plan-writes';
 import { batched } from '../database/batched';
 import { Database, type Queries } from '../database/database';
 import { VERSIONED_JSON } from './record-json';
@@ -18,7 +18,7 @@ export interface SwapRequest {
 export type Conflicts = Map<Versioned, Versioned | null>;
 export type Swap = (request: SwapRequest) => Promise<Conflicts>;
 
-export interface Medications {
+interface Medications {
   activeIds: Set<string>;
   stored: Map<string, Versioned>;
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { ApiError, CLIENT_EVENTS, clientFrameSchema, SECOND_MS } from '@glomera/shared';
 import type { WebSocket } from 'ws';
 import type { SessionsService } from '../../application/accounts/sessions.service';
@@ -111,7 +110,6 @@ export class SocketPeer {
     if (!realtime.isListening) throw new ApiError('unavailable');
     clearTimeout(this.authDeadline);
     this.connection = {
-      id: randomUUID(),
       caller,
       send: (frame) => this.send(frame),
       close: (reason) => this.close(reason),

@@ -1,11 +1,13 @@
 import {
   DAY_MS,
   dosesOn,
+  earlierOf,
+  groupBy,
   isAnswerableAt,
+  laterOf,
   regimenStartOf,
   TACROLIMUS,
   toInstant,
-  groupBy,
   type DoseEvent,
   type Instant,
   type LabDay,
@@ -38,9 +40,6 @@ interface DoseEdit {
   data: RecordData<'dose'> | null;
   generatedFrom: Instant;
 }
-
-const earlierOf = (one: Instant, other: Instant): Instant => (one < other ? one : other);
-const laterOf = (one: Instant, other: Instant): Instant => (one > other ? one : other);
 
 /** Made by a phone that had not heard of an edit that came before the dose was due. */
 function isStale(dose: DoseEvent, medication: Medication): boolean {

@@ -1,4 +1,4 @@
-import { searchKey, searchWords } from '@glomera/shared';
+import { compareText, nameMatcher, searchKey } from '@glomera/shared';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
@@ -14,16 +14,14 @@ import { ThreadRow } from './thread-row';
 import { useChatNews } from './use-chat-news';
 import { useThreads } from './use-threads';
 
-const compare = (one: string, other: string): number => Number(one > other) - Number(one < other);
-
 function latestFirst(threads: HeldThread[], search: string): HeldThread[] {
-  const words = searchWords(search);
+  const isMatch = nameMatcher(search);
   return threads
-    .filter(({ peerName }) => words.every((word) => searchKey(peerName).includes(word)))
+    .filter(({ peerName }) => isMatch(peerName))
     .sort(
       (one, other) =>
-        compare(other.lastMessage?.sentAt ?? '', one.lastMessage?.sentAt ?? '') ||
-        compare(searchKey(one.peerName), searchKey(other.peerName)),
+        compareText(other.lastMessage?.sentAt ?? '', one.lastMessage?.sentAt ?? '') ||
+        compareText(searchKey(one.peerName), searchKey(other.peerName)),
     );
 }
 

@@ -10,6 +10,7 @@ import { FileService } from '../../storage/files/file-service';
 import { LocalFiles } from '../../storage/files/local-files';
 import { UploadQueue } from '../../storage/files/upload-queue';
 import { OUTBOX_TOPIC } from '../../storage/outbox';
+import { readAgain } from '../../storage/query-cache';
 
 const keyOf = (attachmentId: string): QueryKey =>
   routeKey(attachmentRoutes.read, { params: { attachmentId } });
@@ -41,9 +42,7 @@ export function startFiles(
     }),
     socket.connected.subscribe((connected) => connected && void resume.run()),
     socket.on('attachment.ready', ({ attachmentId }) => {
-      const query = { queryKey: keyOf(attachmentId) };
-      // Cancelled first, since a first read that is under way may still answer "queued".
-      void queryClient.cancelQueries(query).then(() => queryClient.invalidateQueries(query));
+      void readAgain(queryClient, { queryKey: keyOf(attachmentId) });
     }),
   );
 

@@ -8,7 +8,7 @@ const MOST_ZOOM = 8;
 const DOUBLE_TAP_ZOOM = 3;
 const LEAST_SWIPE = 64;
 
-export interface Zoom {
+interface Zoom {
   gesture: ComposedGesture;
   style: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
   onLayout(event: LayoutChangeEvent): void;

@@ -1,8 +1,7 @@
-import { labLines, type LabLine, type LabResult } from '@glomera/shared';
+import { labLines, timingOf, type LabLine, type LabResult } from '@glomera/shared';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { timingOf } from '../../domain/lab-form';
 import { useLocale } from '../../i18n/locale';
 import { Card } from '../../ui/card';
 import { Divider } from '../../ui/divider';

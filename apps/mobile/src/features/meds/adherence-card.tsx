@@ -1,4 +1,12 @@
-import { adherencePercent, adherenceWindow, countDoses, doseEventIdPrefix } from '@glomera/shared';
+import {
+  ADHERENCE_PERIODS,
+  adherencePercent,
+  adherenceWindow,
+  countDoses,
+  DOSE_OUTCOMES,
+  doseEventIdPrefix,
+  type PeriodCounts,
+} from '@glomera/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,13 +18,10 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Segmented } from '../../ui/segmented';
 import { DASH, Text } from '../../ui/text';
 
-const PERIODS = [7, 30, 90];
-const COUNTED = ['taken', 'missed', 'skipped'] as const;
-
 export function AdherenceCard({ medicationId }: { medicationId: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const [days, setDays] = useState(30);
+  const [days, setDays] = useState<keyof PeriodCounts>(30);
   const window = adherenceWindow(days, useToday(), useClock().timeZone);
   const { data } = useRecords('dose', { ...window, idPrefix: doseEventIdPrefix(medicationId) });
   const counts = countDoses(data ?? [], useNow());
@@ -32,7 +37,7 @@ export function AdherenceCard({ medicationId }: { medicationId: string }): React
       </View>
       <ProgressBar value={percent === null ? null : percent / 100} />
       <View className="flex-row flex-wrap gap-2">
-        {COUNTED.map((status) => (
+        {DOSE_OUTCOMES.map((status) => (
           <View key={status} accessible className="grow">
             <Text variant="detail">{t(`doses.status.${status}`)}</Text>
             <Text variant="title">{data ? counts[status] : DASH}</Text>
@@ -41,7 +46,10 @@ export function AdherenceCard({ medicationId }: { medicationId: string }): React
       </View>
       <Segmented
         label={t('common.range.label')}
-        options={PERIODS.map((count) => ({ value: count, label: t('common.days', { count }) }))}
+        options={ADHERENCE_PERIODS.map((count) => ({
+          value: count,
+          label: t('common.days', { count }),
+        }))}
         value={days}
         onChange={setDays}
       />

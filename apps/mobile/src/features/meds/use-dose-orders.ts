@@ -1,6 +1,5 @@
 import {
-  isDoseChangeApplied,
-  medicationStatusOn,
+  isLeftToApply,
   newestDoseOrders,
   type DoseChange,
   type Instruction,
@@ -28,11 +27,6 @@ export function useUnappliedOrders(): LiveOrder[] {
   const instructions = (useInstructions().data ?? []).map(({ instruction }) => instruction);
   return newestDoseOrders(instructions).filter((order) => {
     const medication = medications.find(({ id }) => id === order.doseChange.medicationId);
-    return (
-      medication &&
-      medicationStatusOn(medication, today) !== 'ended' &&
-      order.status === 'acknowledged' &&
-      !isDoseChangeApplied(order, medication, today)
-    );
+    return order.status === 'acknowledged' && isLeftToApply(order, medication, today);
   });
 }

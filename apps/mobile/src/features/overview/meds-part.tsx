@@ -1,5 +1,7 @@
 import {
-  isDoseChangeApplied,
+  ADHERENCE_PERIODS,
+  DOSE_OUTCOMES,
+  isLeftToApply,
   medicationStatusOn,
   newestDoseOrders,
   type Medication,
@@ -17,8 +19,6 @@ import { MedicationRow } from '../meds/medication-row';
 import type { PatientProps } from './routed-patient';
 import { usePatientInstructions } from './use-patient-instructions';
 
-const PERIODS = [7, 30, 90] as const;
-const OUTCOMES = ['taken', 'missed', 'skipped'] as const;
 const GROUPS = ['critical', 'other', 'ended'] as const;
 
 export function MedsPart({ patient }: PatientProps): ReactNode {
@@ -42,7 +42,7 @@ export function MedsPart({ patient }: PatientProps): ReactNode {
 
   function row({ medication, counts }: (typeof medications)[number]): ReactNode {
     const order = orders.find(({ doseChange }) => doseChange.medicationId === medication.id);
-    const tally = OUTCOMES.flatMap((outcome) => {
+    const tally = DOSE_OUTCOMES.flatMap((outcome) => {
       const number = counts[days][outcome];
       return number > 0 ? t(`overview.meds.${outcome}`, { number }) : [];
     });
@@ -50,7 +50,7 @@ export function MedsPart({ patient }: PatientProps): ReactNode {
       <MedicationRow key={medication.id} {...{ medication, today, days }} counts={counts[days]}>
         {tally.length > 0 && <Text variant="detail">{tally.join(' · ')}</Text>}
         {!!medication.notes && <Text variant="detail">{medication.notes}</Text>}
-        {order && !isDoseChangeApplied(order, medication, today) && (
+        {order && isLeftToApply(order, medication, today) && (
           <Badge tone="watch" label={t(`overview.meds.order.${order.status}`)} />
         )}
       </MedicationRow>
@@ -61,7 +61,10 @@ export function MedsPart({ patient }: PatientProps): ReactNode {
     <>
       <FilterChips
         label={t('common.range.label')}
-        options={PERIODS.map((count) => ({ value: count, label: t('common.days', { count }) }))}
+        options={ADHERENCE_PERIODS.map((count) => ({
+          value: count,
+          label: t('common.days', { count }),
+        }))}
         value={days}
         onChange={setDays}
       />

@@ -1,7 +1,14 @@
-import { adherencePercent, readingText, targetOn, targetText, totalDoses } from '@glomera/shared';
+import {
+  adherencePercent,
+  awaitsAcknowledgement,
+  levelStanding,
+  readingText,
+  targetOn,
+  targetText,
+  totalDoses,
+} from '@glomera/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { levelStanding } from '../../domain/level-standing';
 import { useLocale } from '../../i18n/locale';
 import { useFormat } from '../../i18n/use-format';
 import { useUser } from '../../session/app-context';
@@ -76,9 +83,7 @@ export function CreatinineTile({ patient: { egfrResults, today }, onPress }: Pro
 
 export function InstructionsTile({ patient, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const open = usePatientInstructions(patient).filter(
-    ({ status, withdrawnAt }) => status === 'open' && !withdrawnAt,
-  );
+  const open = usePatientInstructions(patient).filter(awaitsAcknowledgement);
   return (
     <Tile
       label={t('instructions.title')}

@@ -5,7 +5,7 @@ import { errorText } from '../../i18n/error-text';
 import { useAccount } from '../../session/app-context';
 import { useLocalQuery } from '../../session/use-local-query';
 import { OUTBOX_TOPIC, type Outbox, type OutboxEntry } from '../../storage/outbox';
-import { discardRecordChange, retryChange } from '../../storage/sync/refused-changes';
+import { discardRecordChange } from '../../storage/sync/refused-changes';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { useConfirm } from '../../ui/overlay/confirm';
@@ -45,7 +45,6 @@ interface RefusalsProps<Payload> {
 
 function Refusals<Payload>({ outbox, titleOf, onDiscard }: RefusalsProps<Payload>): ReactNode {
   const { t } = useTranslation();
-  const { vault } = useAccount();
   const confirm = useConfirm();
   const toast = useToast();
   const changes = useLocalQuery([OUTBOX_TOPIC], [outbox.queuedTopic], () =>
@@ -75,7 +74,7 @@ function Refusals<Payload>({ outbox, titleOf, onDiscard }: RefusalsProps<Payload
           <Button
             variant="text"
             label={t('common.retry')}
-            onPress={() => retryChange(vault, outbox, entry.key).catch(toast.error)}
+            onPress={() => outbox.retry([entry.key]).catch(toast.error)}
           />
           <Button
             variant="dangerText"

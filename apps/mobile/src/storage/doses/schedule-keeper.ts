@@ -12,6 +12,7 @@ import {
 import { dosesAfter, planDoses, type ScheduleState } from '../../domain/doses/plan-doses';
 import { changesToday, followPlan, type RemainingDose } from '../../domain/doses/remaining-today';
 import type { RetryingTask } from '../../domain/retrying-task';
+import { waitAtMost } from '../../domain/wait-at-most';
 import type { Draft } from '../records/record-edit';
 import type { RecordEditor } from '../records/record-store';
 import { readScheduleState, seenDoses, type ScheduleSource } from './schedule-state';
@@ -46,7 +47,7 @@ export class ScheduleKeeper {
     });
     if (refreshed) return refreshed;
     // Another phone may have paused or answered these doses, so the server is asked first.
-    await this.syncBriefly();
+    await waitAtMost(LONGEST_SYNC_WAIT_MS, this.account.sync.run());
     return this.refresh(false);
   }
 
@@ -128,16 +129,6 @@ export class ScheduleKeeper {
       followPlan(known, plan, isSeen),
     );
     return { ...state, doses };
-  }
-
-  private syncBriefly(): Promise<void> {
-    return new Promise((proceed) => {
-      const timer = setTimeout(proceed, LONGEST_SYNC_WAIT_MS);
-      void this.account.sync.run().then(() => {
-        clearTimeout(timer);
-        proceed();
-      });
-    });
   }
 }
 

@@ -1,10 +1,16 @@
-import { DAY_MS, daySortTime, toInstant, type Instant, type User } from '@glomera/shared';
+import {
+  DAY_MS,
+  daySortTime,
+  recordKey,
+  toInstant,
+  type Instant,
+  type User,
+} from '@glomera/shared';
 import { FURTHEST_MOVE_MS, type ScheduleState } from '../../domain/doses/plan-doses';
 import type { SeenDoses } from '../../domain/doses/remaining-today';
 import { earliestDayAt } from '../../domain/doses/timetable';
 import { storedUser, type ProfileStore } from '../profile-store';
 import type { RecordEditor, RecordStore } from '../records/record-store';
-import { recordKey } from '../records/record-table';
 import { Setting } from '../setting';
 import { pullState } from '../sync/pull';
 import type { Vault } from '../vault';

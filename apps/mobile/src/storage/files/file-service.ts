@@ -3,6 +3,7 @@ import {
   assertFileSize,
   attachmentSchema,
   isKind,
+  recordKey,
   type ErrorCode,
   type Route,
   type RouteInput,
@@ -10,7 +11,6 @@ import {
 import type { FileClient } from '../../api/file-client';
 import type { FileOutlet, OutgoingFile, PickedFile } from '../../platform/files-port';
 import type { RecordStore } from '../records/record-store';
-import { recordKey } from '../records/record-table';
 import type { Transaction, Vault } from '../vault';
 import { isDraft, type LocalFile, type LocalFiles } from './local-files';
 import type { UploadQueue } from './upload-queue';

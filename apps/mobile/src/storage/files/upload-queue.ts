@@ -44,11 +44,7 @@ export class UploadQueue {
   }
 
   retry(ids: string[]): Promise<void> {
-    const { vault, local } = this.parts;
-    return vault.write(async (transaction) => {
-      const entries = await local.outbox.find(transaction, ids);
-      await local.outbox.queue(transaction, [...entries.values()]);
-    });
+    return this.parts.local.outbox.retry(ids);
   }
 
   /** On a new connection, files that the last one could not carry get another chance. */

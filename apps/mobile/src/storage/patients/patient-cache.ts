@@ -1,6 +1,7 @@
 import { ApiError, attachmentRoutes, patientRoutes, type Worklist } from '@glomera/shared';
 import type { InfiniteData, Query, QueryClient, QueryFilters } from '@tanstack/react-query';
 import { LOCAL_QUERIES, routeKey, SERVER_QUERIES } from '../../api/query-keys';
+import { readAgain } from '../query-cache';
 
 const WORKLISTS = { queryKey: routeKey(patientRoutes.list) };
 const FILES = { queryKey: routeKey(attachmentRoutes.read) };
@@ -38,11 +39,7 @@ export class PatientCache {
   /** Resolves when what is on screen has been fetched again. */
   async refresh(patientIds: string[]): Promise<void> {
     await Promise.all(
-      [WORKLISTS, this.about(patientIds)].map(async (filters) => {
-        // Invalidating alone would let a first read that began before the change stand as fresh.
-        await this.client.cancelQueries(filters);
-        await this.client.invalidateQueries(filters);
-      }),
+      [WORKLISTS, this.about(patientIds)].map((filters) => readAgain(this.client, filters)),
     );
   }
 

@@ -1,9 +1,15 @@
-import type { Clock, Entity, RecordKind, SyncRecord } from '@glomera/shared';
+import {
+  recordKey,
+  type Clock,
+  type Entity,
+  type RecordKind,
+  type SyncRecord,
+} from '@glomera/shared';
 import { dequal } from 'dequal/lite';
 import { Outbox } from '../outbox';
 import type { Transaction, Vault } from '../vault';
 import { applyEdit, type Draft, type RecordEdit } from './record-edit';
-import { recordKey, RecordTable, type RecordWindow } from './record-table';
+import { RecordTable, type RecordWindow } from './record-table';
 
 export interface UnsentRecord {
   record: SyncRecord;

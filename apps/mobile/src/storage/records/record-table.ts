@@ -1,4 +1,5 @@
 import {
+  recordKey,
   sortTimeOf,
   toEntity,
   type Entity,
@@ -22,10 +23,6 @@ export interface RecordWindow {
   /** Newest first, unless set. */
   oldestFirst?: boolean;
   limit?: number;
-}
-
-export function recordKey({ kind, id }: { kind: RecordKind; id: string }): string {
-  return `${kind}/${id}`;
 }
 
 /** The sealed rows of the patient's own records. A deleted record has no sort time. */

@@ -1,14 +1,21 @@
-import { DAY_MS, RECORD_KINDS, syncRoutes, toInstant, type Instant } from '@glomera/shared';
+import {
+  DAY_MS,
+  RECORD_KINDS,
+  recordKey,
+  syncRoutes,
+  toInstant,
+  type Instant,
+} from '@glomera/shared';
 import { dequal } from 'dequal/lite';
 import type { RecordStore } from '../records/record-store';
-import { recordKey, type SealedRecord } from '../records/record-table';
+import type { SealedRecord } from '../records/record-table';
 import { Setting } from '../setting';
 import type { Transaction } from '../vault';
 import type { SyncParts } from './push';
 
 const RECENT_MS = 31 * DAY_MS;
 
-export interface PullState {
+interface PullState {
   /**
    * A new phone first fetches what Home and the reminders need (`recent`), and is usable while
    * the rest arrives (`history`). After that it follows changes (`current`).

@@ -5,7 +5,7 @@ import { haptics } from '../haptics';
 import { useProvided } from '../use-provided';
 import { Dialog, type DialogContent } from './dialog';
 
-export interface Question extends DialogContent {
+interface Question extends DialogContent {
   confirmLabel: string;
   /** Null leaves the button out, for a dialog that only informs. */
   cancelLabel?: string | null;

@@ -7,7 +7,7 @@ import { RowLines } from '../row';
 import { NeedsGutters } from '../screen/gutters';
 import { ThemeScope } from '../theme/theme';
 
-export interface LayerProps {
+interface LayerProps {
   /** The spoken name. */
   label: string;
   /** Android's back button, the Escape key and VoiceOver's escape gesture call this. */

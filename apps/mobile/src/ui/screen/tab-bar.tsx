@@ -9,7 +9,7 @@ import { Press } from '../press';
 import { Text } from '../text';
 import { useCramped } from '../use-cramped';
 
-export interface Tab {
+interface Tab {
   /** The route's name in the tab navigator. */
   name: string;
   label: string;

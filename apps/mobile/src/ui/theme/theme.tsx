@@ -28,7 +28,7 @@ export function ThemeProvider({ preference, children }: Props): ReactNode {
   );
 }
 
-export function useScheme(): Scheme {
+function useScheme(): Scheme {
   return use(SchemeContext);
 }
 

@@ -40,7 +40,7 @@ function findingOf({ name, result, unit, known }: LabValue, locale: Locale): Fin
 }
 
 /** Whether a tacrolimus level is a trough and, if it is, the doctor's target on its day. */
-function timingOf(lab: LabResult, { targets, locale }: ExportSource): Partial<Observation> {
+function troughDetails(lab: LabResult, { targets, locale }: ExportSource): Partial<Observation> {
   if (lab.type !== 'tacrolimus' || lab.beforeMorningDose === null) return {};
   const answer = exportWord(lab.beforeMorningDose ? 'yes' : 'no', locale);
   const note = [{ text: `${exportWord('trough', locale)}: ${answer}` }];
@@ -61,7 +61,7 @@ export function labResources(
   const results = labValues(lab, locale).map((value) =>
     observation(source, 'laboratory', ['lab', lab.id, value.known?.measure ?? value.name], {
       effectiveDateTime: lab.takenAt,
-      ...timingOf(lab, source),
+      ...troughDetails(lab, source),
       ...findingOf(value, locale),
     }),
   );

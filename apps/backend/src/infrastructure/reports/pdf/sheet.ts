@@ -6,7 +6,7 @@ import { create, type Font } from 'fontkit';
 export type Sheet = PDFKit.PDFDocument;
 
 export const COLORS = palettes.light;
-export const HAIRLINE = 0.5;
+const HAIRLINE = 0.5;
 
 /** A stretch across the page, in points. */
 export interface Column {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { sampleLab } from '../../test/sample-lab';
+import { labResultSchema } from '../records/lab-result';
 import { levelStanding } from './level-standing';
 
 const TARGETS = [
@@ -19,6 +19,11 @@ it.each([
   ['15', '2027-02-01', null, 'above'],
   ['7', '2027-02-01', null, 'unknown'],
 ])('%s on %s, drawn before the dose: %s, is %s', (level, takenAt, beforeMorningDose, standing) => {
-  const lab = sampleLab({ values: { level }, takenAt, beforeMorningDose });
+  const lab = labResultSchema.parse({
+    type: 'tacrolimus',
+    values: { level },
+    takenAt,
+    beforeMorningDose,
+  });
   expect(levelStanding(lab, TARGETS)).toBe(standing);
 });

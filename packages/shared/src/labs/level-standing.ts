@@ -1,11 +1,14 @@
-import {
-  sideOfTarget,
-  tacrolimusLevel,
-  targetOn,
-  type LabResult,
-  type TacrolimusTarget,
-} from '@glomera/shared';
-import { timingOf, type Timing } from './lab-form';
+import { sideOfTarget, targetOn, type TacrolimusTarget } from '../clinical/tacrolimus-target';
+import type { LabResult } from '../records/kinds';
+import { tacrolimusLevel } from '../records/lab-result';
+
+/** When blood was drawn, relative to the morning dose. */
+export type Timing = 'before' | 'after' | 'unknown';
+
+export function timingOf({ beforeMorningDose }: LabResult): Timing {
+  if (beforeMorningDose === null) return 'unknown';
+  return beforeMorningDose ? 'before' : 'after';
+}
 
 export type LevelStanding = 'below' | 'within' | 'above' | Timing;
 
