@@ -50,11 +50,15 @@ export interface ScratchDatabase {
   drop(): Promise<void>;
 }
 
-/** An empty database beside the configured one, which is left untouched. */
-export async function createScratchDatabase(): Promise<ScratchDatabase> {
+/**
+ * An empty database beside the configured one, which is left untouched. Its commits wait for the
+ * disk only if it is `durable`.
+ */
+export async function createScratchDatabase({ durable = false } = {}): Promise<ScratchDatabase> {
   const name = `glomera_test_${randomBytes(6).toString('hex')}`;
   const url = withDatabase(configuredDatabaseUrl(), name);
   await createDatabase(url);
+  if (!durable) await execute(url, `alter database ${name} set synchronous_commit = off`);
   return {
     url,
     drop: () => execute(withDatabase(url, 'postgres'), `drop database ${name} with (force)`),

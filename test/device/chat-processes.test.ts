@@ -83,4 +83,4 @@ test('killing either process loses and doubles nothing, and leaves nobody online
     body: JSON.stringify({ now: toInstant(Date.now() + OFFLINE_AFTER_MS) }),
   });
   await expect.poll(() => isOnlineFor(doctors, stranded.id)).toBe(false);
-}, 60_000);
+});

@@ -41,7 +41,7 @@ async function addScan(bytes = pdfBytes(), fields: Partial<PickedFile> = {}) {
 const of = ({ id }: { id: string }) => ({ params: { attachmentId: id } });
 const stateOf = async ({ id }: { id: string }) => (await phone.account.files.held(id))?.state;
 const reaches = (file: { id: string }, state?: string) =>
-  expect.poll(() => stateOf(file), { timeout: 10_000 }).toBe(state);
+  expect.poll(() => stateOf(file)).toBe(state);
 const seenByDoctor = async (file: { id: string }) =>
   Buffer.from(await (await doctor.send(attachmentRoutes.download, of(file))).arrayBuffer());
 const isOnServer = async ({ id }: { id: string }) =>

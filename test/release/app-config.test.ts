@@ -2,7 +2,7 @@ import { execSync } from 'node:child_process';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
 
-it('declares what a reminder needs to come on time', { timeout: 120_000 }, () => {
+it('declares what a reminder needs to come on time', () => {
   // Introspection runs the config plugins, and gives the native files that they would write.
   const config = execSync('npx expo config --type introspect --json', {
     cwd: join(import.meta.dirname, '../../apps/mobile'),

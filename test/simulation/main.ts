@@ -12,7 +12,7 @@ if (!Object.values(seeds).every((number) => Number.isInteger(number) && number >
 
 // Under Vitest, which compiles the backend's decorators.
 const vitest = await startVitest('test', ['simulation.test.ts'], {
-  root: `${import.meta.dirname}/..`,
+  root: `${import.meta.dirname}/../..`,
   run: true,
   reporters: ['dot'],
   provide: { seeds },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { linkRoutes, messageRoutes, threadRoutes } from '@glomera/shared';
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { Database } from '../src/infrastructure/database/database';
 import { refusal, useApi } from './harness';
 import { changesOf, say } from './harness/chat';
@@ -49,7 +49,7 @@ it('numbers no change while an earlier one is still uncommitted', async () => {
     ]);
     const waiting = say(doctor, linkId, 'Behind it');
     const blocked = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-    await vi.waitUntil(async () => (await api.sql(blocked)).length > 0, 10_000);
+    await expect.poll(() => api.sql(blocked)).not.toEqual([]);
     expect((await changesOf(patient, linkId)).lastSeenId).toBe(1);
     return { waiting };
   });

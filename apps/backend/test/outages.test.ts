@@ -8,7 +8,7 @@ import { cuttableProxy } from './harness/cuttable-proxy';
 
 const RETRY_MS = 25;
 
-const api = useApi();
+const api = useApi({ durable: true });
 
 /** Writes without pause from several phones, each retrying its write until it is acknowledged. */
 async function startLoad(url: string) {
@@ -65,7 +65,7 @@ describe('under load', () => {
     await load.progress();
     await load.expectNothingLost();
     expect(new Set(load.failures)).toEqual(new Set(['no reply']));
-  }, 90_000);
+  });
 
   it('a backend cut off from PostgreSQL says so, loses nothing and recovers unaided', async () => {
     const database = new URL(api.settings.databaseUrl);
@@ -98,7 +98,7 @@ describe('under load', () => {
     const reopened = await tablet.socket();
     await doctor.call(profileRoutes.update, { body: { locale: 'ru' } });
     expect(await reopened.next('profile.changed')).toEqual({ userId: doctor.id });
-  }, 90_000);
+  });
 });
 
 describe('mail', () => {

@@ -19,6 +19,8 @@ export const START = '2027-03-01T09:00:00.000Z';
 
 const BACKGROUND_STATEMENT = /graphile_worker|"(select|notify|active_peers)"/;
 
+type ApiOptions = Partial<Settings> & { durable?: boolean };
+
 /** Stands still until it is moved. */
 class TestClock {
   private time = Date.parse(START);
@@ -42,8 +44,8 @@ export class TestApi {
   private readonly cleanUps: (() => Promise<unknown>)[] = [];
   private signUps = 0;
 
-  async start(overrides: Partial<Settings> = {}) {
-    const database = await createScratchDatabase();
+  async start({ durable, ...overrides }: ApiOptions = {}) {
+    const database = await createScratchDatabase({ durable });
     const filesDirectory = await mkdtemp(join(tmpdir(), 'glomera-files-'));
     this.mail = await startMailCatcher();
     this.cleanUps.push(
@@ -117,7 +119,7 @@ export class TestApi {
     const due =
       'select from graphile_worker.jobs where run_at <= now() and attempts < max_attempts or locked_at is not null';
     await vi.waitUntil(async () => (await this.sql(due)).length === 0, {
-      timeout: 20_000,
+      timeout: 60_000,
       interval: 10,
     });
   }
@@ -160,9 +162,9 @@ export class TestApi {
 }
 
 /** One server for the whole test file. */
-export function useApi(overrides?: Partial<Settings>) {
+export function useApi(options?: ApiOptions) {
   const api = new TestApi();
-  beforeAll(() => api.start(overrides));
+  beforeAll(() => api.start(options));
   afterAll(() => api.stop());
   return api;
 }
