@@ -1,6 +1,9 @@
 import { fork } from 'node:child_process';
+import { join } from 'node:path';
 import type { DevBackendOptions } from './dev-backend';
 import { RUN_SECRET } from './local-settings';
+
+export const BACKEND_PROCESS = join(import.meta.dirname, '../dist/backend-process.mjs');
 
 export interface BackendProcess {
   url: string;
@@ -10,12 +13,9 @@ export interface BackendProcess {
   kill(): Promise<void>;
 }
 
-/** Runs the dev backend in a process of its own. It loads the compiled backend: build it first. */
+/** Runs the dev backend in a process of its own. Call `buildBackend` first. */
 export function forkDevBackend(options: DevBackendOptions): Promise<BackendProcess> {
-  const child = fork(new URL('./backend-process.ts', import.meta.url), {
-    cwd: new URL('.', import.meta.url),
-    execArgv: ['--import', 'tsx', '--enable-source-maps'],
-  });
+  const child = fork(BACKEND_PROCESS, { execArgv: ['--enable-source-maps'] });
   const exited = new Promise<void>((resolve) => child.once('exit', () => resolve()));
   const stop = (): Promise<void> => {
     if (child.connected) child.disconnect();

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { startAppServer } from './app-server';
+import { buildBackend } from './build-backend';
 import { requireDatabase, requirePort } from './preflight';
 import { ensureTestLogins, TEST_LOGINS } from './test-logins';
 import { watchBackend } from './watch-backend';
@@ -12,6 +13,7 @@ const appPort = await requirePort('APP_PORT', 8081, host);
 const databaseUrl = await requireDatabase();
 const filesDirectory = join(import.meta.dirname, '../../.data/files');
 
+await buildBackend();
 const backend = watchBackend({ host, port: apiPort, databaseUrl, filesDirectory });
 const app = startAppServer(appPort, apiPort, isOnLan);
 
