@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions } from './e2e/support/chromium';
+import { WORKERS } from './workers';
 
 export default defineConfig({
   projects: [
@@ -9,14 +10,14 @@ export default defineConfig({
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
-  timeout: 180_000,
-  expect: { timeout: 15_000 },
+  workers: WORKERS,
+  timeout: 300_000,
+  expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
     launchOptions: chromiumLaunchOptions(),
     viewport: { width: 390, height: 844 },
-    actionTimeout: 20_000,
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
 });

@@ -32,6 +32,7 @@ interface PhoneOptions extends BrowserContextOptions {
   notifications?: 'granted' | 'askable' | 'denied';
   /** Leaves the browser's own clock and timers in place, for timing the app. */
   realClock?: boolean;
+  path?: string;
 }
 
 /** Each worker has a database of its own. */
@@ -104,7 +105,7 @@ export class Clinic {
   }
 
   /** A phone with the app freshly installed, at the welcome screen. */
-  async newPhone({ notifications = 'granted', realClock, ...options }: PhoneOptions = {}) {
+  async newPhone({ notifications = 'granted', realClock, path, ...options }: PhoneOptions = {}) {
     const baseURL = `http://app.localhost:${new URL(this.server.url).port}`;
     const localStorage = [{ name: 'notification-permission', value: notifications }];
     const phone = await this.browser.newContext({
@@ -121,13 +122,12 @@ export class Clinic {
     phone.on('weberror', (crash) => this.crashes.push(crash.error()));
     await installWebApp(phone, baseURL);
     if (!realClock) await phone.clock.install({ time: this.now() });
-    return openApp(phone);
+    return openApp(phone, path);
   }
 
   /** A new phone on which `user` has signed in. */
   async phoneOf(user: TestUser, options: PhoneOptions = {}) {
-    const page = await this.newPhone(options);
-    await page.getByRole('button', { name: 'Sign in' }).click();
+    const page = await this.newPhone({ ...options, path: '/sign-in' });
     await page.getByRole('textbox', { name: 'Email' }).fill(user.user.email);
     await enterPassword(page);
     return page;
@@ -159,9 +159,9 @@ export class Clinic {
   }
 }
 
-async function openApp(phone: BrowserContext) {
+async function openApp(phone: BrowserContext, path = '/') {
   const page = await phone.newPage();
-  await page.goto('/');
+  await page.goto(path);
   return page;
 }
 

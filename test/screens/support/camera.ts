@@ -1,10 +1,10 @@
 import { join } from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Locale } from '@glomera/shared';
 import { expect, type Page } from '@playwright/test';
-import { translator } from './texts';
+import { accessFaults } from './axe';
 import { enlargeText } from './large-text';
 import { faultyTexts, hiddenHeight, untilStill } from './layout';
+import { translator } from './texts';
 
 const FOLDER = join(import.meta.dirname, '../../../screenshots');
 const USUAL = { width: 390, height: 844 };
@@ -23,7 +23,7 @@ export class Camera {
       await page.emulateMedia({ colorScheme: theme });
       await this.frame(page, name, `${theme}-320`, SMALL);
       await this.frame(page, name, `${theme}-390`, USUAL);
-      await this.checkAccess(page, `${name} ${theme}`);
+      expect.soft(await accessFaults(page), `${name} ${theme}`).toEqual([]);
     }
     const restoreText = await enlargeText(page);
     await this.frame(page, name, 'large-text', USUAL);
@@ -43,17 +43,6 @@ export class Camera {
     await this.settle(page);
     await page.screenshot({ path: join(FOLDER, name, `${this.language}-${variant}.png`) });
     await page.setViewportSize(size);
-  }
-
-  private async checkAccess(page: Page, label: string) {
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
-    const faults = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-    expect.soft(faults, label).toEqual([]);
   }
 
   private async settle(page: Page) {
