@@ -2,10 +2,11 @@ import '../global.css';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { OverlaySlot } from './features/shell/root-layout';
 import type { Ports } from './platform/ports';
-import { ServicesContext, startServices, type AppServices } from './session/app-context';
+import { ServicesContext } from './session/app-context';
+import { useServices } from './session/use-services';
 import { useAppFonts } from './ui/theme/use-app-fonts';
 
 const routes = require.context('../app');
@@ -19,13 +20,12 @@ interface Props {
 }
 
 export function App({ ports, children }: Props): ReactNode {
-  const [services, setServices] = useState<AppServices | null>(null);
+  const services = useServices(ports);
   const hasFonts = useAppFonts();
 
   useEffect(() => {
     onlineManager.setEventListener(ports.device.onNetworkChange);
     focusManager.setEventListener(ports.device.onForegroundChange);
-    void startServices(ports).then(setServices);
   }, [ports]);
 
   if (!services || !hasFonts) return null;
