@@ -21,7 +21,10 @@ export const AESSealedData = {
 
 export const aesEncryptAsync = async (plain, key) =>
   AESSealedData.fromCombined(seal(plain, key.bytes));
-export const aesDecryptAsync = async (sealed, key) => open(await sealed.combined(), key.bytes);
+
+/** As on Android 8, which sizes its output for the tag too. */
+export const aesDecryptAsync = async (sealed, key) =>
+  join(open(await sealed.combined(), key.bytes), Buffer.alloc(TAG_BYTES));
 
 export function seal(plain: Uint8Array, key: Uint8Array) {
   const nonce = randomBytes(NONCE_BYTES);
