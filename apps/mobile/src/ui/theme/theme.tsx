@@ -1,3 +1,4 @@
+import { DefaultTheme, ThemeProvider as NavigatorTheme, type Theme } from 'expo-router';
 import { colorScheme, vars } from 'nativewind';
 import { createContext, use, useEffect, type ReactNode } from 'react';
 import { useColorScheme, View, type ViewProps } from 'react-native';
@@ -9,6 +10,15 @@ const toVariables = (colors: Colors) =>
   vars(Object.fromEntries(Object.entries(colors).map(([name, hex]) => [cssName(name), hex])));
 
 const variables = { light: toVariables(palettes.light), dark: toVariables(palettes.dark) };
+
+/** Navigators paint the ground that shows while a screen loads or slides in. */
+const toNavigatorTheme = (scheme: Scheme): Theme => ({
+  ...DefaultTheme,
+  dark: scheme === 'dark',
+  colors: { ...DefaultTheme.colors, background: palettes[scheme].page },
+});
+
+const navigatorThemes = { light: toNavigatorTheme('light'), dark: toNavigatorTheme('dark') };
 
 const SchemeContext = createContext<Scheme>('light');
 
@@ -23,8 +33,11 @@ export function ThemeProvider({ preference, children }: Props): ReactNode {
   // The keyboard and the system's pickers follow the choice too.
   useEffect(() => colorScheme.set(preference), [preference]);
 
+  const scheme = preference === 'system' ? system : preference;
   return (
-    <SchemeContext value={preference === 'system' ? system : preference}>{children}</SchemeContext>
+    <SchemeContext value={scheme}>
+      <NavigatorTheme value={navigatorThemes[scheme]}>{children}</NavigatorTheme>
+    </SchemeContext>
   );
 }
 
