@@ -41,7 +41,7 @@ export function DoseTile({ status, at }: Props & { at?: Instant | null }): React
     <View
       accessible
       aria-live="polite"
-      className="min-h-12 flex-1 items-center justify-center rounded-control"
+      className="min-h-12 min-w-12 flex-1 items-center justify-center rounded-control"
       style={{ backgroundColor: useColors()[fill] }}
     >
       <Text variant="captionStrong" color={text} className="text-center">

@@ -1,4 +1,3 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTransition, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,12 +33,7 @@ export function SyncSheet({ onClose }: { onClose: () => void }): ReactNode {
       title={count > 0 ? t('sync.unsent', { count }) : t('sync.allSent')}
       onClose={onClose}
       footer={
-        <Button
-          icon={RefreshCw}
-          label={t('sync.now')}
-          busy={isSyncing}
-          onPress={() => startSyncing(syncNow)}
-        />
+        <Button label={t('sync.now')} busy={isSyncing} onPress={() => startSyncing(syncNow)} />
       }
     >
       <View className="gap-2.5">
