@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button, type Action } from './button';
 import { Card } from './card';
 import { Icon, type Glyph } from './icon';
+import { useAnnouncement } from './live-text';
 import { Text } from './text';
 import { tones, type Tone } from './theme/tones';
 
@@ -21,9 +22,10 @@ export function Notice(props: NoticeProps): ReactNode {
   const { tone = 'brand', icon, title, message, action, children } = props;
   const color = tone === 'neutral' ? 'ink' : tones[tone].text;
   const urgent = tone === 'urgent';
+  useAnnouncement(urgent && [title, message].filter(Boolean).join('\n'));
   return (
     <Card stripe={tone} fill={tone} role={urgent ? 'alert' : undefined} className="gap-2.5">
-      <View className="flex-row gap-2.5" aria-live={urgent ? 'assertive' : undefined}>
+      <View className="flex-row gap-2.5">
         {icon && <Icon icon={icon} size={22} color={color} />}
         <View className="flex-1 gap-0.5">
           {!!title && (

@@ -13,7 +13,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Loadable } from '../../ui/loadable';
 import { Layer } from '../../ui/overlay/layer';
-import { Text } from '../../ui/text';
+import { LiveText } from '../../ui/live-text';
 import { isPdf, useFile, usePhotoUri } from './use-file';
 import { ZoomablePhoto } from './zoomable-photo';
 
@@ -45,15 +45,14 @@ export function FileViewer({ ids, first, onOpenPdf, onClose }: Props): ReactNode
         style={{ paddingTop: top + 8 }}
       >
         <IconButton variant="header" icon={X} label={t('common.close')} onPress={onClose} />
-        <Text
+        <LiveText
           variant="title"
           color="onHeader"
-          aria-live="polite"
           maxFontSizeMultiplier={1.3}
           className="flex-1 pl-1"
         >
           {ids.length > 1 ? title : t('files.viewer')}
-        </Text>
+        </LiveText>
         {ids.length > 1 && (
           <>
             <IconButton

@@ -10,6 +10,7 @@ import { useFormat } from '../../i18n/use-format';
 import { Icon } from '../icon';
 import { IconButton } from '../icon-button';
 import { Press } from '../press';
+import { LiveText } from '../live-text';
 import { Text } from '../text';
 import { CalendarDay, DaysContext, type Days } from './calendar-day';
 import { MonthChooser } from './month-chooser';
@@ -56,9 +57,9 @@ export function Calendar({ month, onMonthChange, yearFirst = false, ...days }: P
           onPress={() => setChoosing(true)}
           className="min-h-12 flex-1 flex-row items-center justify-center gap-1"
         >
-          <Text variant="strong" aria-live="polite" className="shrink text-center">
+          <LiveText variant="strong" className="shrink text-center">
             {title}
-          </Text>
+          </LiveText>
           <Icon icon={ChevronDown} size={18} color="muted" />
         </Press>
         <IconButton

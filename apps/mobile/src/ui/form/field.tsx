@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { problemText } from '../../i18n/error-text';
 import { cx } from '../cx';
+import { LiveText } from '../live-text';
 import { Text } from '../text';
 
 interface FrameProps {
@@ -37,8 +38,8 @@ export function FieldProblem({ problem }: { problem?: string }): ReactNode {
   const { t } = useTranslation();
   if (!problem) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="detail" color="urgent">
+    <LiveText role="alert" variant="detail" color="urgent">
       {problemText(t, problem)}
-    </Text>
+    </LiveText>
   );
 }

@@ -1,5 +1,6 @@
 import { ApiError, blankAsNull, typedDay, typedDecimal, typedTime } from '@glomera/shared';
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 import { renderInKit } from '../../../test/render-in-kit';
 import { DateField } from './date-field';
@@ -54,6 +55,8 @@ it('names the cause of a refusal in the chosen language', async () => {
   await type('Day', '31.02.2027');
   await tap('Сохранить');
   expect(screen.getByRole('alert')).toHaveTextContent('Такой даты нет');
+  const spoken = AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall?.[0];
+  expect(spoken).toBe('Такой даты нет');
   expect(onSave).not.toHaveBeenCalled();
 });
 

@@ -7,7 +7,7 @@ import { useRecords } from '../../../session/use-local-query';
 import { Chip } from '../../../ui/chips';
 import { useToday } from '../../../ui/clock';
 import { TextField } from '../../../ui/form/text-field';
-import { Text } from '../../../ui/text';
+import { LiveText } from '../../../ui/live-text';
 import type { FormPart } from './form-part';
 
 /** Suggests names, presets the critical flag, and points out a drug that is already listed. */
@@ -65,9 +65,9 @@ export function NameField({ form, id }: FormPart & { id: string }): ReactNode {
         </View>
       )}
       {twin && (
-        <Text variant="detail" color="watch" aria-live="polite">
+        <LiveText variant="detail" color="watch">
           {t('alreadyListed', { name: twin.name })}
-        </Text>
+        </LiveText>
       )}
     </View>
   );
