@@ -29,7 +29,7 @@ describe('signing up', () => {
     const challenge = await startSignUp('  Anna@Example.TEST ');
     expect(await refusal(signIn('anna@example.test'))).toBe('wrong_credentials');
     expect(api.mail.to('anna@example.test')).toMatchObject([
-      { subject: 'Подтвердите почту для Glomera' },
+      { subject: 'Подтвердите почту для «Гломеры»' },
     ]);
     const code = api.codeFor('anna@example.test');
     const stored = JSON.stringify(await api.sql('select code_hash, sign_up from challenges'));

@@ -143,7 +143,7 @@ describe('the urgent email', () => {
     await patient.push(temperature(39), wellbeingRecord(patient.id, 'critical', dayAgo(0)));
     await Promise.all([overview(), overview(), server.sweep()]);
     const mails = await alertsTo(doctor);
-    expect(mails).toMatchObject([{ subject: 'В Glomera требуется ваше внимание' }]);
+    expect(mails).toMatchObject([{ subject: '«Гломера»: нужно ваше внимание' }]);
     expect(mails[0]!.text).not.toMatch(/patient|doctor|\d|температур|критич/i);
   });
 

@@ -105,7 +105,7 @@ const ru: ReportWords = {
     taken: 'Принято',
     missed: 'Не принято',
     skipped: 'Пропущено',
-    adherence: 'Соблюдение',
+    adherence: '% принятых',
     tile: 'Принято доз',
     takenOf: (taken, due) => `${taken} из ${due}`,
     ofCritical: 'Жизненно важные',

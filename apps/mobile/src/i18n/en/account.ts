@@ -31,7 +31,7 @@ export const account = {
   },
   code: {
     title: 'Check your email',
-    sentTo: 'We wrote to {{email}}. Enter the 6-digit code from that email.',
+    sentTo: 'We sent an email to {{email}}. Enter the 6-digit code from it.',
     label: 'Code',
     newPassword: 'New password',
     newPasswordHint: 'Only if you want to change it. At least {{min}} characters.',

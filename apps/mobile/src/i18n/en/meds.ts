@@ -27,7 +27,7 @@ export const meds = {
     days: 'Days',
     scheduleType: { times: 'Daily', weekdays: 'Some days', interval: 'Interval' },
     weekdays: 'Days of the week',
-    interval: 'Every how many days',
+    interval: 'Interval in days',
     intervalHint: '2 is every other day, counted from the start date',
     time: 'Time {{number}}',
     doseAt: 'Dose {{number}}',
@@ -57,7 +57,7 @@ export const meds = {
   },
   warning: {
     message:
-      'Do not change, skip or stop a vital medication without consulting your doctor. It can harm your kidneys or transplant.',
+      'Do not change, skip or stop a critical medication without consulting your doctor. It can harm your kidneys or transplant.',
     dose: 'Change the dose of a critical medication?',
     schedule: 'Change the schedule of a critical medication?',
     flag: 'No longer treat it as critical?',

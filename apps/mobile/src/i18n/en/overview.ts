@@ -37,7 +37,7 @@ export const overview = {
   about: { title: 'About the patient', notEntered: 'Not entered' },
   meds: {
     critical: 'Critical',
-    other: 'Other',
+    other: 'Others',
     ended: 'Ended',
     taken: '{{number}} taken',
     missed: '{{number}} missed',

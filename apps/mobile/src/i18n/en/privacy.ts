@@ -73,7 +73,7 @@ export const privacy = {
     patient:
       'Dose reminders stop, and all your devices are signed out. Keep taking your medications, and set up another reminder first.\nYour records, files and chat are erased. Your doctor can no longer see them.',
     doctor:
-      'All your links end, and all your devices are signed out. Tell your patients whom to contact first.\nYour messages, files and instructions are erased, also for your patients. They keep their own records.',
+      'All your links end, and all your devices are signed out. Tell your patients whom to contact first.\nYour messages, files and instructions are erased for your patients too. They keep their own records.',
     exportFirst: 'Export my data first',
     ask: {
       title: 'Delete your account for good?',

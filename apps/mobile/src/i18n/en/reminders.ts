@@ -21,7 +21,7 @@ export const reminders = {
   ask: {
     title: 'Get a reminder for every dose',
     message:
-      'Glomera rings at the time of each dose, also with no internet. Your phone will now ask you to allow notifications.',
+      'Glomera rings at the time of each dose, even with no internet. Your phone will now ask you to allow notifications.',
     allow: 'Turn on reminders',
     later: 'Not now',
   },
@@ -49,7 +49,7 @@ export const reminders = {
   },
   settings: { title: 'Phone settings', detail: 'Sound, lock screen and battery' },
   advice: {
-    title: 'So that none comes late',
+    title: 'Keeping them on time',
     batteryTitle: 'Battery saver',
     battery:
       'Some phones put apps to sleep. In the phone’s settings, let Glomera use the battery without limits and start by itself.',

@@ -13,7 +13,7 @@ export const reports = {
   },
   export: {
     title: 'Export my data',
-    heading: 'One archive with',
+    heading: 'What the archive holds',
     tables: { title: 'Tables for Excel', detail: 'Every dose, result, reading and mark' },
     chat: { title: 'Chat', detail: 'Your messages and your doctors’ instructions' },
     files: { title: 'Your files', detail: 'The photos and PDFs that you added' },

@@ -12,7 +12,7 @@ export const sync = {
   loadingHistory: 'Loading your history · {{percent}}',
   allSent: 'Everything is sent',
   explanation:
-    'What you enter is saved on this phone at once, and is sent by itself when there is a connection. Nobody else sees it until then.',
+    'What you enter is saved on this phone at once, and is sent automatically when there is a connection. Nobody else sees it until then.',
   now: 'Sync now',
   discard: {
     title: 'Discard this change?',

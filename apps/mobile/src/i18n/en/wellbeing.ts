@@ -7,11 +7,10 @@ export const wellbeing = {
   critical: {
     advice: 'Contact your doctor or emergency services',
     noDoctor: 'You have no linked doctor, so no doctor has been told. Please call for help.',
-    unsent:
-      'This mark has not reached the server, so no doctor has been told. Please call for help.',
-    sent: 'This mark has reached the server. Do not wait for a reply if you need help now.',
+    unsent: 'This mark has not been sent yet, so no doctor has been told. Please call for help.',
+    sent: 'This mark has been sent. Do not wait for a reply if you need help now.',
     flagged:
-      'This mark has reached the server and is flagged for {{name}}. Do not wait for a reply if you need help now.',
+      'This mark has been sent and is flagged for {{name}}. Do not wait for a reply if you need help now.',
   },
   contact: {
     call: 'Call the clinic',

@@ -12,7 +12,7 @@ export const flags: Russian<'flags'> = {
     blood_pressure: 'Давление',
     weight: 'Прибавка веса',
     wellbeing: 'Самочувствие',
-    instruction: 'Изменение дозы',
+    instruction: 'Смена дозы',
     silence: 'Нет связи',
   },
   level: { urgent: 'Срочно', watch: 'Наблюдать' },
@@ -33,7 +33,7 @@ export const flags: Russian<'flags'> = {
     drug_paused: '{{name}}: приём на паузе',
     drug_deleted: '{{name}}: препарат удалён',
     not_acknowledged: 'Новая доза не подтверждена',
-    not_applied: 'Новая доза не применена',
+    not_applied: 'Новая доза не внесена',
     silence: 'Нет связи с {{since}}',
   },
   full: {
@@ -53,7 +53,7 @@ export const flags: Russian<'flags'> = {
     drug_paused: '{{name}}: пациент приостановил приём.',
     drug_deleted: '{{name}}: пациент удалил препарат из списка.',
     not_acknowledged: 'Назначение «{{title}}» не подтверждено за 24 часа.',
-    not_applied: 'Назначение «{{title}}» подтверждено, но за 24 часа не применено.',
+    not_applied: 'Назначение «{{title}}» подтверждено, но новая доза не внесена за 24 часа.',
     silence: 'С {{since}} телефон пациента не выходил на связь.',
   },
   fate: {

@@ -17,7 +17,7 @@ export const labs: Russian<'labs'> = {
     urinalysis: 'Белок, удельный вес, осадок',
     ultrasound: 'Фото или PDF и заключение',
     other: 'Любые показатели и файлы',
-    creatinine: 'Откроется калькулятор СКФ',
+    creatinine: 'Откроется расчёт СКФ',
     vitals: 'Давление, температура, вес, диурез',
   },
   files_one: '{{count}} файл',
@@ -38,7 +38,7 @@ export const labs: Russian<'labs'> = {
   },
   target: 'Цель врача: {{range}} нг/мл с {{day}}',
   standing: {
-    within: 'Целевой',
+    within: 'В пределах цели',
     below: 'Ниже цели',
     above: 'Выше цели',
     before: 'До приёма',
@@ -58,7 +58,7 @@ export const labs: Russian<'labs'> = {
   deleteWithFiles_other: 'Результат от {{day}} и {{count}} файла исчезнут и у вас, и у врача.',
   editor: {
     adding: 'Новый результат',
-    editing: 'Изменение результата',
+    editing: 'Изменить результат',
     sample: 'Когда сдавали',
     test: 'Исследование',
     date: 'Дата',

@@ -2,13 +2,13 @@ import type { Russian } from '../russian';
 
 export const meds: Russian<'meds'> = {
   title: 'Лекарства',
-  one: 'Препарат',
-  add: 'Добавить препарат',
+  one: 'Лекарство',
+  add: 'Добавить лекарство',
   empty: {
     title: 'Лекарств пока нет',
     message: 'Добавьте то, что назначил врач, и «Гломера» напомнит о каждом приёме.',
   },
-  gone: 'Этого препарата больше нет в вашем списке',
+  gone: 'Этого лекарства больше нет в вашем списке',
   groups: {
     critical: 'Жизненно важные',
     other: 'Остальные',
@@ -19,8 +19,8 @@ export const meds: Russian<'meds'> = {
   criticalPaused: 'Жизненно важный препарат на паузе',
   noReminders: 'Приёмов и напоминаний сейчас нет.',
   editor: {
-    newTitle: 'Новый препарат',
-    editTitle: 'Изменить препарат',
+    newTitle: 'Новое лекарство',
+    editTitle: 'Изменить лекарство',
     name: 'Название',
     alreadyListed: 'В списке уже есть {{name}}. Проверьте, не получится ли двойная доза.',
     dose: 'Доза',
@@ -34,7 +34,7 @@ export const meds: Russian<'meds'> = {
     days: 'Дни приёма',
     scheduleType: { times: 'Все дни', weekdays: 'По дням', interval: 'Интервал' },
     weekdays: 'Дни недели',
-    interval: 'Раз во сколько дней',
+    interval: 'Интервал в днях',
     intervalHint: '2 — через день, считая от даты начала',
     time: 'Время {{number}}',
     doseAt: 'Доза {{number}}',
@@ -72,7 +72,7 @@ export const meds: Russian<'meds'> = {
     today: 'Приёмы на сегодня изменятся',
     confirm: 'Сохранить изменение',
   },
-  adherence: 'Соблюдение режима',
+  adherence: 'Принято доз',
   pause: {
     action: 'Приостановить',
     title: '{{name}}: приостановить приём?',
@@ -91,7 +91,7 @@ export const meds: Russian<'meds'> = {
   },
   supply: {
     title: 'Запас',
-    offer: 'Предупредим за неделю до конца',
+    offer: 'Предупредим, когда останется на неделю',
     pieces: 'Сколько сейчас таблеток или капсул',
     perPiece: 'В одной штуке',
     amount: 'Сколько сейчас осталось',
@@ -109,6 +109,6 @@ export const meds: Russian<'meds'> = {
     apply: 'Внести новую дозу',
     badge: 'Новая доза ещё не внесена',
     outdatedTitle: 'Это назначение больше не действует',
-    outdated: 'Врач изменил или отозвал его. Прежде чем менять дозу, загляните в чат.',
+    outdated: 'Врач изменил или отменил его. Прежде чем менять дозу, загляните в чат.',
   },
 };

@@ -18,9 +18,9 @@ export const overview: Russian<'overview'> = {
     neverSynced: 'Данных ещё нет',
   },
   part: 'Раздел',
-  parts: { summary: 'Обзор', meds: 'Приём', labs: 'Анализы', calendar: 'Дни' },
+  parts: { summary: 'Обзор', meds: 'Терапия', labs: 'Анализы', calendar: 'Дневник' },
   tiles: {
-    adherence: 'Приём доз',
+    adherence: 'Принято доз',
     doses_one: '{{taken}} из {{count}} дозы',
     doses_few: '{{taken}} из {{count}} доз',
     doses_many: '{{taken}} из {{count}} доз',
@@ -50,7 +50,7 @@ export const overview: Russian<'overview'> = {
     skipped: 'Пропущено: {{number}}',
     order: {
       open: 'Новая доза ещё не подтверждена',
-      acknowledged: 'Новая доза подтверждена, но ещё не применена',
+      acknowledged: 'Новая доза подтверждена, но ещё не внесена',
     },
     empty: 'Лекарств пока нет',
     emptyHint: 'Пациент вносит их сам. Попросить об этом можно в назначении.',
