@@ -36,7 +36,7 @@ export function DoseCard(): ReactNode {
 
 function Doses({ doses }: { doses: DoseEvent[] }): ReactNode {
   const { t } = useTranslation();
-  const actions = useDoseActions();
+  const [actions, lateDoseSheet] = useDoseActions();
   const { current, missed, next } = dosesForHome(doses, useNow());
   const missedCount = missed
     .flatMap((group) => group.doses)
@@ -75,7 +75,7 @@ function Doses({ doses }: { doses: DoseEvent[] }): ReactNode {
         </Card>
       )}
       {!missedLead && missedCard}
-      {actions.sheet}
+      {lateDoseSheet}
     </>
   );
 }

@@ -43,7 +43,7 @@ export function DoseLog({ medicationId, header }: Props): ReactNode {
   const { to } = adherenceWindow(1, useToday(), useClock().timeZone);
   const idPrefix = medicationId && doseEventIdPrefix(medicationId);
   const { query, loadMore } = useRecordPages('dose', { to, idPrefix });
-  const actions = useDoseActions();
+  const [actions, lateDoseSheet] = useDoseActions();
   const [chosen, setChosen] = useState<DoseEvent | null>(null);
 
   return (
@@ -68,7 +68,7 @@ export function DoseLog({ medicationId, header }: Props): ReactNode {
         )}
       </Loadable>
       {chosen && <Corrections dose={chosen} actions={actions} onClose={() => setChosen(null)} />}
-      {actions.sheet}
+      {lateDoseSheet}
     </>
   );
 }

@@ -5,7 +5,7 @@ import {
   type DoseEvent,
   type Medication,
 } from '@glomera/shared';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { changedAmountOf, isOpenAt, isWaitingAt } from '../../domain/doses/dose-groups';
@@ -41,7 +41,7 @@ interface Props {
   isStacked: boolean;
 }
 
-export function DoseRow(props: Props): ReactNode {
+export const DoseRow = memo(function DoseRow(props: Props): ReactNode {
   const { dose, isStacked } = props;
   const { t } = useTranslation();
   const locale = useLocale();
@@ -70,7 +70,7 @@ export function DoseRow(props: Props): ReactNode {
       {dose.status === 'pending' && <ChangeSinceDue dose={dose} />}
     </View>
   );
-}
+});
 
 /** A dose stays as it was due, so the patient is told what has happened to its medication since. */
 function ChangeSinceDue({ dose }: Pick<Props, 'dose'>): ReactNode {

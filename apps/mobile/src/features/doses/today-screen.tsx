@@ -28,7 +28,7 @@ export function TodayScreen(): ReactNode {
 
 function Groups({ doses }: { doses: DoseEvent[] }): ReactNode {
   const { t } = useTranslation();
-  const actions = useDoseActions();
+  const [actions, lateDoseSheet] = useDoseActions();
   const groups = dosesForToday(
     doses,
     adherenceWindow(1, useToday(), useClock().timeZone),
@@ -44,7 +44,7 @@ function Groups({ doses }: { doses: DoseEvent[] }): ReactNode {
           <DoseGroupView group={group} actions={actions} />
         </Card>
       ))}
-      {actions.sheet}
+      {lateDoseSheet}
     </>
   );
 }

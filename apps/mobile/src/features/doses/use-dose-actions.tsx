@@ -2,6 +2,7 @@ import { doseStatusAt, type DoseEvent } from '@glomera/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { isEarlyAt } from '../../domain/doses/dose-groups';
 import { useClock } from '../../ui/clock';
 import { useConfirm } from '../../ui/overlay/confirm';
@@ -14,12 +15,13 @@ export interface DoseActions {
   take(doses: DoseEvent[]): Promise<void>;
   skip(doses: DoseEvent[]): Promise<void>;
   undo(doses: DoseEvent[]): Promise<void>;
-  /** Render this: it holds the question about a missed dose. */
-  sheet: ReactNode;
 }
 
-/** Take, Skip and Undo, each with whatever must be asked first. */
-export function useDoseActions(): DoseActions {
+/**
+ * Take, Skip and Undo, each with whatever must be asked first. They never change, so that an answer
+ * redraws only its own row.
+ */
+export function useDoseActions(): [actions: DoseActions, lateDoseSheet: ReactNode] {
   const { t } = useTranslation();
   const whenText = useWhenText();
   const clock = useClock();
@@ -48,19 +50,21 @@ export function useDoseActions(): DoseActions {
     });
   }
 
-  return {
-    async take(doses) {
-      const [first, ...rest] = doses;
-      if (first && doseStatusAt({ ...first, status: 'pending' }, clock.now()) === 'missed')
-        setLate([first, ...rest]);
-      else if (await mayAnswerNow(doses, 'take')) await save(doses, { status: 'taken' });
-    },
-    async skip(doses) {
-      if ((await mayAnswerNow(doses, 'skip')) && (await maySkip(doses)))
-        await save(doses, { status: 'skipped' });
-    },
-    undo: (doses) => save(doses, { status: 'pending' }),
-    sheet: late && (
+  const take = useLatestCallback<DoseActions['take']>(async (doses) => {
+    const [first, ...rest] = doses;
+    if (first && doseStatusAt({ ...first, status: 'pending' }, clock.now()) === 'missed')
+      setLate([first, ...rest]);
+    else if (await mayAnswerNow(doses, 'take')) await save(doses, { status: 'taken' });
+  });
+  const skip = useLatestCallback<DoseActions['skip']>(async (doses) => {
+    if ((await mayAnswerNow(doses, 'skip')) && (await maySkip(doses)))
+      await save(doses, { status: 'skipped' });
+  });
+  const undo = useLatestCallback((doses: DoseEvent[]) => save(doses, { status: 'pending' }));
+
+  return [
+    useMemo(() => ({ take, skip, undo }), [take, skip, undo]),
+    late && (
       <LateDoseSheet
         names={late.map(({ name }) => name).join(', ')}
         dueAt={late[0].dueAt}
@@ -68,5 +72,5 @@ export function useDoseActions(): DoseActions {
         onClose={() => setLate(null)}
       />
     ),
-  };
+  ];
 }

@@ -69,7 +69,8 @@ function ResponseSheet(props: { response: NotificationResponse; onClose: () => v
   const { response, onClose } = props;
   const { t } = useTranslation();
   const { records } = useAccount();
-  const [now, clock, toast, actions] = [useNow(), useClock(), useToast(), useDoseActions()];
+  const [now, clock, toast] = [useNow(), useClock(), useToast()];
+  const [actions, lateDoseSheet] = useDoseActions();
   const query = useLocalQuery(['dose'], response.doseIds, () =>
     findDoses(records, response.doseIds),
   );
@@ -82,7 +83,7 @@ function ResponseSheet(props: { response: NotificationResponse; onClose: () => v
   useEffect(() => void askAboutTheRest(response).catch(toast.error), [response, toast]);
 
   // One sheet at a time, so that the question is not drawn under the list.
-  if (actions.sheet) return actions.sheet;
+  if (lateDoseSheet) return lateDoseSheet;
   return (
     <Sheet
       title={t('reminders.response.title')}
