@@ -1,6 +1,6 @@
 import { doseStatusAt, type DoseEvent } from '@glomera/shared';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { isEarlyAt } from '../../domain/doses/dose-groups';
