@@ -39,7 +39,7 @@ export function chatContract(server: Subject) {
     const sent = [];
     for (const body of 'abcd') sent.push(await say(patient, threadId, body));
     const edit = { params: sent[0], body: { revision: 2, body: 'A' } };
-    await doctor.call(threadRoutes.read, { params: { threadId }, body: { lastSeenId: 1 } });
+    await doctor.call(threadRoutes.markRead, { params: { threadId }, body: { lastSeenId: 1 } });
     await patient.call(messageRoutes.edit, edit);
     await patient.call(messageRoutes.remove, { params: sent[1] });
     expect(await refusal(doctor.call(messageRoutes.edit, edit))).toBe('not_your_message');

@@ -101,7 +101,7 @@ describe('catching up', () => {
     await expect.poll(() => unreadOn(phone, threadId)).toBe(2);
 
     phone.goOffline();
-    await patient.call(threadRoutes.read, { params: order, body: { lastSeenId: 4 } });
+    await patient.call(threadRoutes.markRead, { params: order, body: { lastSeenId: 4 } });
     await patient.call(instructionRoutes.acknowledge, { params: order, body: order });
     await patient.call(messageRoutes.edit, { params: edited, body: { revision: 2, body: 'Ill' } });
     await patient.call(messageRoutes.remove, { params: deleted });

@@ -134,7 +134,7 @@ const CHAT = [
   call('both', threadRoutes.presence),
   call('both', messageRoutes.list, paged()),
   call('both', instructionRoutes.list, paged()),
-  ...eitherWay('both', threadRoutes.read, 'message.read', withBody({ lastSeenId: 2 })),
+  ...eitherWay('both', threadRoutes.markRead, 'message.read', withBody({ lastSeenId: 2 })),
   ...sending('both', () => ({ body: 'Hello', trends: SAMPLE_TRENDS })),
   ...sending('both', ({ chatFileId }) => ({ attachmentId: chatFileId })),
   ...sending('patient', ({ messageId }) => ({ id: messageId, body: 'Again' })),

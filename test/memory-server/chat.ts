@@ -21,7 +21,7 @@ export function serveChatEvents({ sockets }: World, threads: Threads): void {
 }
 
 export function serveChatWrites({ routes }: World, threads: Threads): void {
-  routes.on(threadRoutes.read, ({ params, body }, caller) =>
+  routes.on(threadRoutes.markRead, ({ params, body }, caller) =>
     threads.markRead(caller, params.threadId, body.lastSeenId),
   );
   routes.on(messageRoutes.send, ({ params, body: { id, ...content } }, caller) =>

@@ -60,7 +60,7 @@ it('pages history and changes without a gap', async () => {
   const { patient, doctor, linkId: threadId } = await api.linkedPair();
   const params = { threadId };
   for (const body of 'abcde') await say(patient, threadId, body);
-  await doctor.call(threadRoutes.read, { params, body: { lastSeenId: 3 } });
+  await doctor.call(threadRoutes.markRead, { params, body: { lastSeenId: 3 } });
 
   const newest = await doctor.call(messageRoutes.list, { params, query: { limit: 3 } });
   const oldest = await doctor.call(messageRoutes.list, { params, query: { cursor: newest.next! } });

@@ -150,7 +150,7 @@ describe('an instruction', () => {
 
   it('sends no email if it was read in time', async () => {
     const { patient, thread, message, alertsTo } = await orderedChange();
-    await patient.call(threadRoutes.read, {
+    await patient.call(threadRoutes.markRead, {
       params: thread,
       body: { lastSeenId: message.changeId },
     });

@@ -14,7 +14,7 @@ export async function* countedBytes(upload: Readable, announced: number): AsyncI
     // A phone that loses its signal is no fault of the server's.
     throw error instanceof ApiError ? error : new ApiError('file_size_mismatch');
   } finally {
-    // A sender reads the refusal only once the rest has been taken off its hands.
+    // Clients read a refusal only after sending the whole body, so the rest is drained.
     upload.resume();
   }
   assertFileSize(count);

@@ -48,7 +48,7 @@ export const threadRoutes = {
       lastSeenId: z.int(),
     }),
   },
-  read: {
+  markRead: {
     method: 'POST',
     path: '/threads/:threadId/read',
     summary: 'Mark the other side’s messages as read, up to the last change you saw',

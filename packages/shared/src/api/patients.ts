@@ -64,7 +64,7 @@ const overviewSchema = patientSummarySchema.extend({
   flags: z.array(flagSchema),
   /** The year up to the latest result, oldest first. */
   egfrResults: z.array(entitySchema('egfr')),
-  /** Critical ones first, and paused ones first among their like. */
+  /** Critical ones first. Within each group, paused before active. */
   medications: z.array(
     z.object({ medication: entitySchema('medication'), counts: periodCountsSchema }),
   ),

@@ -52,7 +52,7 @@ export function creatinineFromMgdl(mgdl: number, unit: CreatinineUnit): number {
   return unit === 'umol' ? Math.round(mgdl * UMOL_PER_MGDL) : Math.round(mgdl * 100) / 100;
 }
 
-/** Judged in the unit entered: 8.8 µmol/L is valid although it is just under 0.1 mg/dL. */
+/** Each unit has its own bounds, since converting 8.8 µmol/L would put it under 0.1 mg/dL. */
 export function creatinineProblem(creatinine: number, unit: CreatinineUnit): string | null {
   const fits = (each: CreatinineUnit): boolean =>
     creatinine >= CREATININE_RANGES[each].min && creatinine <= CREATININE_RANGES[each].max;

@@ -11,7 +11,7 @@ export interface DueDose {
   status: DoseStatus;
 }
 
-/** "Missed" is derived and never stored, so the doctor sees a miss while the phone is off. */
+/** "Missed" is never stored: a phone that is off could not write it. */
 export function doseStatusAt(dose: DueDose, now: number): DoseStatus {
   const isMissed = dose.status === 'pending' && now - Date.parse(dose.dueAt) >= MISSED_AFTER_MS;
   return isMissed ? 'missed' : dose.status;

@@ -16,7 +16,7 @@ export function watchFor(reason: FlagReason): Verdict {
   return { level: 'watch', reason };
 }
 
-/** A condition holds now, however long ago it began. */
+/** Only readings grow too old. A condition, such as a paused drug, has no `observed`. */
 export function isHistory({ day, observed }: Check, today: Day): boolean {
   return observed !== null && daysBetween(day, today) > FLAG_WINDOW_DAYS;
 }

@@ -21,7 +21,7 @@ export const regimenSchema = z.object({
   doseUnit: textSchema(20).min(1),
   scheduleType: z.enum(['times', 'weekdays', 'interval']),
   times: z.array(timeOfDaySchema).min(1).max(LIMITS.timesPerDay),
-  /** One per time: a key that survives an edit of the time, and an amount if not `doseAmount`. */
+  /** One per time. The key stays when its time moves, and a null amount means `doseAmount`. */
   slots: z
     .array(z.object({ key: slotKeySchema, amount: doseAmountSchema.nullable().default(null) }))
     .max(LIMITS.timesPerDay)

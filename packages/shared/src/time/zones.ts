@@ -25,7 +25,7 @@ export function minuteOfDay(time: TimeOfDay): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
-/** A time that a clock change skips moves forward by the gap; a repeated one is the first. */
+/** Around a clock change it resolves as Temporal's `compatible` does. */
 export function dueInstant(day: Day, time: TimeOfDay, zone: string): Instant {
   const wall = Date.parse(day) + minuteOfDay(time) * MINUTE_MS;
   const before = zoneOffsetMs(wall - DAY_MS, zone);

@@ -16,8 +16,8 @@ interface Limit {
 }
 
 // The tight limits follow the account, so people who share an address don't use up each other's.
-// Counting stops at the first that is spent, so one address cannot lock a password for all.
-const LIMITS = {
+// Counting stops at the first limit reached, so one address alone cannot lock an account.
+const LIMITS_BY_ACTION = {
   password: [
     { per: ['subject', 'address'], most: 10 },
     { per: ['address'] },
@@ -31,7 +31,7 @@ const LIMITS = {
   invite: [{ per: ['subject'], most: 10 }, { per: ['address'] }],
 } satisfies Record<string, Limit[]>;
 
-type Action = keyof typeof LIMITS;
+type Action = keyof typeof LIMITS_BY_ACTION;
 
 /** Who tries: an email address or user id, and the network address that the request came from. */
 type Attempter = Record<'subject' | 'address', string>;
@@ -52,7 +52,7 @@ export class AttemptLimits {
   async take(action: Action, who: Attempter): Promise<() => Promise<unknown>> {
     const now = this.clock.now();
     const keys: string[] = [];
-    const limits: Limit[] = LIMITS[action];
+    const limits: Limit[] = LIMITS_BY_ACTION[action];
     for (const { per, most = this.settings.attemptsPerAddress, withinMs = WINDOW_MS } of limits) {
       const key = this.signer.digest(action, String(keys.length), ...per.map((part) => who[part]));
       const isAllowed = await this.attempts.take(

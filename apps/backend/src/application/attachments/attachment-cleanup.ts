@@ -9,7 +9,7 @@ import { RecordListeners } from '../records/record-listeners';
 const PARTIAL_FILE_KEPT_MS = DAY_MS;
 /** A phone announces a file anew with each try, so nothing is lost with the announcement. */
 const ANNOUNCEMENT_KEPT_MS = 7 * DAY_MS;
-/** The lab that lists a file may follow it only after weeks in a hospital with no signal. */
+/** Long, because a client may go offline between sending a file and the lab that lists it. */
 const UNCLAIMED_FILE_KEPT_MS = 90 * DAY_MS;
 
 function listsFiles(record: SyncRecord | undefined): boolean {

@@ -44,7 +44,7 @@ export class MessagingService {
       caller,
       newMessage(id, content, { ...context, changeId: 0 }),
     );
-    // A repeat or a refusal: the longer way tells which.
+    // Nothing was stored. `change` finds out whether this is a repeat or must be refused.
     if (!appended) return this.change(caller, threadId, { action: 'send', id, content });
     const { patientId, doctorId, changeId } = appended;
     const message = newMessage(id, content, { ...context, changeId });

@@ -22,7 +22,7 @@ export class DeletionService {
     private readonly log: Log,
     jobs: Jobs,
   ) {
-    // The mark on the account is the queue. It goes last, so a purge is retried until it is done.
+    // The user's row is deleted last, so a purge that was cut short is found again.
     jobs.every('minute', 'purge_accounts', () => this.purgeAll());
   }
 

@@ -76,7 +76,7 @@ export class RecordWriter {
     });
   }
 
-  /** Takes records for new, which saves a read. Those that are not come back for another round. */
+  /** Assumes each record is new, to save a read. One that exists is merged in another round. */
   private async settle(batch: Batch, swap: Swap, activeMedicationIds: Set<string>): Promise<void> {
     const { scope, verdicts } = batch;
     let planned = this.plan(batch.targets, activeMedicationIds, verdicts);

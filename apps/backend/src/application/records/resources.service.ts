@@ -59,7 +59,7 @@ export class ResourcesService {
       id,
     );
     if (!entity) throw new ApiError('not_found');
-    return this.report(kind, patientId, entity);
+    return this.toResource(kind, patientId, entity);
   }
 
   async write(
@@ -70,7 +70,7 @@ export class ResourcesService {
   ): Promise<AnyResource | null> {
     const updatedAt = data.updatedAt ?? NEWEST;
     const winner = toEntity(await this.store(caller, patientId, { kind, id, updatedAt, data }));
-    return winner && this.report(kind, patientId, winner);
+    return winner && this.toResource(kind, patientId, winner);
   }
 
   async remove(caller: Caller, kind: RecordKind, { patientId, id }: Address): Promise<void> {
@@ -86,7 +86,7 @@ export class ResourcesService {
     return verdict.record;
   }
 
-  private report(kind: RecordKind, patientId: string, entity: Entity<RecordKind>): AnyResource {
+  private toResource(kind: RecordKind, patientId: string, entity: Entity<RecordKind>): AnyResource {
     if (kind !== 'dose') return { ...entity, patientId };
     const dose = entity as DoseEvent;
     return { ...dose, patientId, status: doseStatusAt(dose, this.clock.now()) };

@@ -26,7 +26,7 @@ export interface FlagState {
   raised: Record<string, FlagLevel>;
 }
 
-/** An entry keeps what it said, and shows what has become of it. */
+/** Marks an entry as corrected, deleted or resolved, and keeps its original numbers. */
 function revisit(entry: FlagEntry, checks: Check[], { today }: PatientTime): FlagEntry {
   const check = checks.find(({ kind, source }) => kind === entry.kind && source === entry.source);
   if (!check) return { ...entry, fate: { is: entry.observed ? 'deleted' : 'resolved' } };

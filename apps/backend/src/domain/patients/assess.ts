@@ -35,11 +35,11 @@ function trackCriticalDrugs(
   { medication }: Facts,
   { now, today }: PatientTime,
 ): Memory['criticalDrugs'] {
-  const present = medication
+  const current = medication
     .filter((drug) => drug.critical && medicationStatusOn(drug, today) !== 'ended')
     .map(({ id, name }) => ({ id, name }));
   const gone = known.filter(({ id }) => !medication.some((drug) => drug.id === id));
-  return [...present, ...gone.map((drug) => ({ deletedAt: toInstant(now), ...drug }))];
+  return [...current, ...gone.map((drug) => ({ deletedAt: toInstant(now), ...drug }))];
 }
 
 function overdueUnread({ instructions }: Facts, now: number): string[] {

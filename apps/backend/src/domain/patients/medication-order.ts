@@ -1,6 +1,6 @@
 import { criticalFirst, medicationStatusOn, type Day, type Medication } from '@glomera/shared';
 
-/** Ended ones go last. Of the others, critical ones lead, and paused ones lead their like. */
+/** Paused critical, active critical, other paused, other active, ended. */
 export function inOrderOfConcern(medications: Medication[], today: Day): Medication[] {
   const rank = (medication: Medication): number => {
     const status = medicationStatusOn(medication, today);

@@ -79,7 +79,7 @@ export class AttachmentsRepository {
     await this.removeWhere(and(ofLabs, or(isLabDeleted, and(sql`${wasListed}`, not(isListed)))));
   }
 
-  /** Deletes what no lab or message holds, and was last announced before its state's time. */
+  /** Deletes files that no lab or message holds. `before` has the cut-off for each state. */
   removeAbandoned(before: Record<'queued' | 'done', Instant>): Promise<void> {
     const isOld = or(
       lt(announcedAt, before.done),
@@ -102,7 +102,7 @@ export class AttachmentsRepository {
       .where(and(among, not(wasListed), isListed));
   }
 
-  /** The rows go last, so a process that dies here leaves no file that nothing points to. */
+  /** Commits after the files are gone, so a crash leaves no file without a row. */
   private removeWhere(condition: SQL | undefined): Promise<void> {
     return this.database.transaction(async ({ orm }) => {
       const rows = await orm.delete(attachments).where(condition).returning({ objectKey });

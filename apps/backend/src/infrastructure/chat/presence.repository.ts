@@ -13,7 +13,7 @@ interface Sighting {
 type PresenceNews = Presence & { peerIds: string[] };
 
 // The next heartbeat rewrites whatever a database crash loses, so these commits skip the disk.
-const UNHURRIED = `(select set_config('synchronous_commit', 'off', true)) unhurried`;
+const ASYNC_COMMIT = `(select set_config('synchronous_commit', 'off', true)) async_commit`;
 
 // Rows are locked in order, so that two processes' batches cannot deadlock.
 const RECORD = {
@@ -22,7 +22,7 @@ const RECORD = {
     insert into presence as held (user_id, heard_by, heard_at, last_seen_at)
     select id, jsonb_strip_nulls(jsonb_build_object($1::text, heard)), coalesce(heard, 0), seen
     from unnest($2::uuid[], $3::bigint[], $4::timestamptz[]) sighting(id, heard, seen)
-      join users using (id), ${UNHURRIED}
+      join users using (id), ${ASYNC_COMMIT}
     order by id
     on conflict (user_id) do update set
       last_seen_at = greatest(held.last_seen_at, excluded.last_seen_at),
@@ -34,7 +34,7 @@ const RECORD = {
 const TURN_OVER = {
   name: 'turn_presence_over',
   text: `
-    update presence set online = not online, revision = revision + 1 from ${UNHURRIED}
+    update presence set online = not online, revision = revision + 1 from ${ASYNC_COMMIT}
     where user_id = any(array(
       select user_id from presence
       where (online and heard_at <= $1) or (not online and heard_at > $1)

@@ -10,7 +10,7 @@ export type Among = { doctorId: string } | { patientId: string } | 'all';
 const INPUTS = `concat_ws(' ', head.seq, thread.last_change_id, head.last_sync_at > $2,
   patient.time_zone, patient.transplant_date, patient.display_name)`;
 
-/** Takes `timesAt`. */
+/** `$1` and `$2` are the values of `timesAt`. */
 const OUTDATED = `
   from doctor_links link
   join users patient on patient.id = link.patient_id

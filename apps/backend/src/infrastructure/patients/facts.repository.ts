@@ -16,7 +16,7 @@ import { instantText } from '../database/columns';
 import { Database } from '../database/database';
 import { doseCountsJson } from './dose-counts';
 
-interface Request {
+interface FactsRequest {
   subject: Subject;
   time: PatientTime;
 }
@@ -74,7 +74,7 @@ export class FactsRepository {
   constructor(private readonly database: Database) {}
 
   /** One query, however many patients. */
-  async load(requests: Request[], now: number): Promise<(Request & { facts: Facts })[]> {
+  async load(requests: FactsRequest[], now: number): Promise<(FactsRequest & { facts: Facts })[]> {
     const asked = requests.map(({ subject, time: { today, timeZone } }, position) => ({
       position,
       link_id: subject.linkId,

@@ -4,7 +4,7 @@ import { MessagingService } from '../../application/chat/messaging.service';
 import { ThreadsService } from '../../application/chat/threads.service';
 import { Endpoint, Input, type Call, type Reply } from '../http/endpoint';
 
-const { list, changes, read, presence } = threadRoutes;
+const { list, changes, markRead, presence } = threadRoutes;
 
 @Controller()
 export class ThreadsController {
@@ -23,8 +23,8 @@ export class ThreadsController {
     return this.threads.changes(caller, params.threadId, query);
   }
 
-  @Endpoint(read)
-  read(@Input() { caller, params, body }: Call<typeof read>): Reply<typeof read> {
+  @Endpoint(markRead)
+  markRead(@Input() { caller, params, body }: Call<typeof markRead>): Reply<typeof markRead> {
     return this.messaging.markRead(caller, params.threadId, body.lastSeenId);
   }
 

@@ -24,7 +24,7 @@ export async function deliverChange(
   if (change.action === 'read') {
     const body = { lastSeenId: change.lastSeenId };
     await orElse(socket.send('message.read', { threadId, ...body }), () =>
-      api.call(threadRoutes.read, { params: { threadId }, body }),
+      api.call(threadRoutes.markRead, { params: { threadId }, body }),
     );
     return null;
   }
