@@ -23,6 +23,7 @@ export interface IconAction {
 
 interface Props extends IconAction {
   variant?: keyof typeof variants;
+  repeats?: boolean;
   className?: string;
 }
 
@@ -33,6 +34,7 @@ export function IconButton(props: Props): ReactNode {
     <Press
       aria-label={badge > 0 ? t('common.withNew', { label, count: badge }) : label}
       onPress={onPress}
+      repeats={props.repeats}
       disabled={disabled}
       className={cx(
         'h-12 w-12 items-center justify-center',

@@ -47,6 +47,7 @@ export function Calendar({ month, onMonthChange, yearFirst = false, ...days }: P
     <View>
       <View className="flex-row items-center">
         <IconButton
+          repeats
           icon={ChevronLeft}
           label={t('common.picker.previousMonth')}
           disabled={!!min && monthStart(month) <= min}
@@ -63,6 +64,7 @@ export function Calendar({ month, onMonthChange, yearFirst = false, ...days }: P
           <Icon icon={ChevronDown} size={18} color="muted" />
         </Press>
         <IconButton
+          repeats
           icon={ChevronRight}
           label={t('common.picker.nextMonth')}
           disabled={!!max && monthStart(month, 1) > max}
