@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { initials } from '../domain/person-name';
 import { cx } from './cx';
 import { Text } from './text';
 
@@ -8,11 +9,6 @@ interface Props {
   size?: number;
   /** Adds a presence dot. Say the same in words nearby. */
   online?: boolean;
-}
-
-function initials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words.map(([first = '']) => first.toUpperCase()).join('');
 }
 
 export function Avatar({ name, size = 44, online }: Props): ReactNode {

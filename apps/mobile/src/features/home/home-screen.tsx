@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { givenName } from '../../domain/person-name';
 import { useFormat } from '../../i18n/use-format';
 import { useUser } from '../../session/app-context';
 import { useNow } from '../../ui/clock';
@@ -38,7 +39,7 @@ function GreetingScreen({ children }: { children: ReactNode }): ReactNode {
   const { displayName, timeZone } = useUser();
   const format = useFormat();
   const now = useNow();
-  const [name] = displayName.split(/\s/);
+  const name = givenName(displayName);
   const calendar = {
     icon: CalendarDays,
     label: t('wellbeing.calendar.open'),
