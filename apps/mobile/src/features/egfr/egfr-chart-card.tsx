@@ -2,6 +2,7 @@ import { EGFR_AXIS, STAGE_BANDS, stageOf, type Day, type EgfrResult } from '@glo
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { axisStart } from '../../domain/axis-start';
 import { Card } from '../../ui/card';
 import { Chart } from '../../ui/chart/chart';
 import { Footnote } from '../../ui/notice';
@@ -31,7 +32,7 @@ export function EgfrChartCard({ results, from, to, raised }: Props): ReactNode {
         points={points}
         bands={STAGE_BANDS}
         axis={EGFR_AXIS}
-        from={from}
+        from={axisStart(from, points)}
         to={to}
         aside={({ value }) => <StageBadge stage={stageOf(value)} />}
       />

@@ -14,11 +14,11 @@ interface Props {
 const HEIGHT = 28;
 const DOT = 3;
 
-/** The shape of a trend. It is not spoken, so put the figure beside it. */
+/** The shape of a trend, from two points on. It is not spoken, so put the figure beside it. */
 export function Sparkline({ points, span, width = 92 }: Props): ReactNode {
   const { brand } = useColors();
   const last = points.at(-1);
-  if (!last) return null;
+  if (!last || points.length < 2) return null;
   const x = scale(spanOf(points.map(({ at }) => Date.parse(at))), [DOT, width - DOT]);
   const y = scale(span ?? spanOf(points.map(({ value }) => value)), [HEIGHT - DOT, DOT]);
   return (
