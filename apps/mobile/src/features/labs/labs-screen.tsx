@@ -8,6 +8,7 @@ import { ReadingAdvice } from '../flags/reading-advice';
 import { AddVitalSheet } from '../vitals/add-vital-sheet';
 import { VitalsOverview } from '../vitals/vitals-overview';
 import { AddSheet } from './add-sheet';
+import { CreatinineRow } from './creatinine-row';
 import { LabList } from './lab-list';
 
 type Part = 'results' | 'vitals';
@@ -41,6 +42,7 @@ export function LabsScreen(): ReactNode {
             <Segmented label={t('labs.part')} options={parts} value={part} onChange={setPart} />
             <ReadingAdvice kinds={[part === 'results' ? 'lab' : 'vital']} />
             {part === 'results' && <PlannedTests />}
+            {part === 'results' && <CreatinineRow />}
           </>
         }
         onAdd={add}
