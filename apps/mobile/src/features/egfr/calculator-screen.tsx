@@ -1,7 +1,7 @@
 import { roundGfrDown, type EgfrResult } from '@glomera/shared';
 import { router, useLocalSearchParams } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,6 +10,7 @@ import {
   type CalculatorFields,
 } from '../../domain/calculator-form';
 import { useFormat } from '../../i18n/use-format';
+import { useUser } from '../../session/app-context';
 import { useRecord } from '../../session/use-local-query';
 import { Button } from '../../ui/button';
 import { useToday } from '../../ui/clock';
@@ -23,8 +24,11 @@ import { useUnsavedGuard } from '../../ui/form/use-unsaved-guard';
 import { haptics } from '../../ui/haptics';
 import { Loadable } from '../../ui/loadable';
 import { Footnote } from '../../ui/notice';
+import { RowGroup } from '../../ui/row';
 import { Screen } from '../../ui/screen/screen';
+import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { BirthAndSexRows } from '../profile/profile-rows';
 import { RingCard } from './ring-card';
 import { useCalculatorForm } from './use-calculator-form';
 import { useSexChoices, useUnitChoices } from './use-choices';
@@ -83,7 +87,23 @@ function Calculator({ edited }: { edited?: EgfrResult }): ReactNode {
       <LiveResult control={form.control} />
       <Button label={t(edited ? 'common.save' : 'egfr.calculator.save')} {...submit} />
       <Footnote text={t('egfr.calculator.caution')} />
+      {!edited && <ProfileOffer />}
     </Screen>
+  );
+}
+
+/** Sign-up asks for neither birth date nor sex, so they are offered where they save typing. */
+function ProfileOffer(): ReactNode {
+  const { t } = useTranslation();
+  const { birthDate, sex } = useUser();
+  const [isOffered] = useState(!birthDate || !sex);
+  if (!isOffered) return null;
+  return (
+    <Section title={t('egfr.calculator.remember')}>
+      <RowGroup>
+        <BirthAndSexRows />
+      </RowGroup>
+    </Section>
   );
 }
 

@@ -29,7 +29,13 @@ export function useCalculatorForm(
 
   const { getValues, setValue, trigger, watch } = form;
   useEffect(() => {
+    if (sex && !getValues('sex')) setValue('sex', sex, { shouldValidate: true });
+  }, [sex, getValues, setValue]);
+
+  useEffect(() => {
     let prefilledAge = ageAtSample(birthDate, getValues('sampleDate'));
+    if (prefilledAge && !getValues('ageYears'))
+      setValue('ageYears', prefilledAge, { shouldValidate: true });
     return watch((_fields, { name }) => {
       const { creatinine, ageYears, sampleDate } = getValues();
       if (name === 'unit' && creatinine) void trigger('creatinine');

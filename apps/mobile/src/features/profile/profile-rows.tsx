@@ -29,12 +29,22 @@ function useUpdate(): (patch: ProfilePatch) => Promise<void> {
 }
 
 export function PersonalRows(): ReactNode {
+  const { role } = useUser();
+  return (
+    <>
+      <TypedRow name="displayName" icon={UserIcon} />
+      <BirthAndSexRows />
+      {role === 'doctor' && <TypedRow name="clinicPhone" icon={Phone} />}
+    </>
+  );
+}
+
+export function BirthAndSexRows(): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
   const update = useUpdate();
   return (
     <>
-      <TypedRow name="displayName" icon={UserIcon} />
       <TypedRow name="birthDate" icon={Cake} />
       <ChoiceRow
         icon={VenusAndMars}
@@ -43,7 +53,6 @@ export function PersonalRows(): ReactNode {
         value={user.sex}
         onChange={(sex) => update({ sex })}
       />
-      {user.role === 'doctor' && <TypedRow name="clinicPhone" icon={Phone} />}
     </>
   );
 }

@@ -22,6 +22,7 @@ export const egfr = {
     waiting: 'Enter creatinine, age and sex to see the result.',
     roundedDown: 'Rounded down from {{exact}}',
     save: 'Save to history',
+    remember: 'Remember for next time',
     caution: 'An estimate, not a diagnosis. Do not change a dose without your doctor.',
   },
   history: {
