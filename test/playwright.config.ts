@@ -3,10 +3,7 @@ import { chromiumLaunchOptions } from './e2e/support/chromium';
 import { WORKERS } from './workers';
 
 export default defineConfig({
-  projects: [
-    { name: 'journeys', testDir: 'e2e' },
-    { name: 'screens', testDir: 'screens' },
-  ],
+  testMatch: '*.spec.ts',
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,

@@ -8,18 +8,27 @@ const UNTRANSPILED = [
   'lucide-react-native',
   '@shopify/flash-list',
 ];
+const SCRIPTS = '\\.[jt]sx?$';
 
 const project = (platform) => {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, { caller }] = transform[SCRIPTS];
+  // Metro names the engine too. Without it, Babel rewrites much that Hermes and Node both know.
+  const babel = [transformer, { caller: { ...caller, engine: 'hermes' } }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { [SCRIPTS]: babel, '\\.mjs$': babel },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
   };
 };
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  // More workers than platforms would compile the same files side by side.
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

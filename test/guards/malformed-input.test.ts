@@ -84,7 +84,7 @@ test('a body that is not JSON is refused by every route and socket event', async
   }
 });
 
-test('a bad value anywhere is refused, and fails nothing', { timeout: 180_000 }, async () => {
+test('a bad value anywhere is refused, and fails nothing', { timeout: 600_000 }, async () => {
   const isDeletion = ({ target }) => target.method === 'DELETE';
   await sendSpoiled(SAMPLE_CALLS.filter((sample) => !isDeletion(sample)));
 

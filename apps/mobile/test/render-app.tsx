@@ -3,9 +3,9 @@ import { createNodePhone } from '@glomera/test/device/node-ports';
 import { createMemoryServer } from '@glomera/test/memory-server';
 import { cleanup, configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
 import { HttpClient } from '../src/api/http-client';
 import { ServicesContext, startServices } from '../src/session/app-context';
+import { appRoutes } from './app-routes';
 
 // Jest lays nothing out. FlashList's own Jest setup does this too, but names an export it lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -18,12 +18,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// The router's test library swaps in a mock that lacks `useReducedMotion`.
-jest.dontMock('react-native-reanimated');
-
 // On a first run, each screen is compiled as it opens.
-jest.setTimeout(240_000);
-configure({ asyncUtilTimeout: 60_000 });
+jest.setTimeout(300_000);
+configure({ asyncUtilTimeout: 120_000 });
 
 const clock = { now: () => Date.parse('2027-03-01T09:00:00Z') };
 const sessions = [];
@@ -63,7 +60,7 @@ export async function createClinic() {
     await services.session.signIn(signedIn);
     render(
       <ServicesContext value={services}>
-        <ExpoRoot context={getMockContext('./app')} location={location} />
+        <ExpoRoot context={appRoutes} location={location} />
       </ServicesContext>,
     );
   }

@@ -30,8 +30,6 @@ const LONGEST_FAST_FORWARD_MS = 15 * DAY_MS;
 interface PhoneOptions extends BrowserContextOptions {
   /** `askable` is a phone that has not been asked yet. */
   notifications?: 'granted' | 'askable' | 'denied';
-  /** Leaves the browser's own clock and timers in place, for timing the app. */
-  realClock?: boolean;
   path?: string;
 }
 
@@ -105,7 +103,7 @@ export class Clinic {
   }
 
   /** A phone with the app freshly installed, at the welcome screen. */
-  async newPhone({ notifications = 'granted', realClock, path, ...options }: PhoneOptions = {}) {
+  async newPhone({ notifications = 'granted', path, ...options }: PhoneOptions = {}) {
     const baseURL = `http://app.localhost:${new URL(this.server.url).port}`;
     const localStorage = [{ name: 'notification-permission', value: notifications }];
     const phone = await this.browser.newContext({
@@ -121,7 +119,7 @@ export class Clinic {
     this.phones.push(phone);
     phone.on('weberror', (crash) => this.crashes.push(crash.error()));
     await installWebApp(phone, baseURL);
-    if (!realClock) await phone.clock.install({ time: this.now() });
+    await phone.clock.install({ time: this.now() });
     return openApp(phone, path);
   }
 
