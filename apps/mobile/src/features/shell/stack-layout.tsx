@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { CrashedScreen } from './crashed-screen';
 
 /** Each screen draws its own header. */
 export const SCREEN_OPTIONS = { headerShown: false };
@@ -8,5 +9,5 @@ export const SCREEN_OPTIONS = { headerShown: false };
 export const TAB_STACK_SETTINGS = { anchor: 'index' };
 
 export function StackLayout(): ReactNode {
-  return <Stack screenOptions={SCREEN_OPTIONS} />;
+  return <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={CrashedScreen} />;
 }
