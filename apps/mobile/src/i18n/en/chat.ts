@@ -46,7 +46,7 @@ export const chat = {
     preparing: 'Preparing the files',
     tooLong: 'A message holds up to {{max}} characters. This one has {{length}}.',
   },
-  kind: { attachment: 'File', trends: 'Trends', instruction: 'Instruction: {{title}}' },
+  kind: { attachment: 'File', trends: 'Trends', instruction: 'Instruction · {{title}}' },
   status: { sending: 'Sending', sent: 'Sent', read: 'Read', failed: 'Not sent', edited: 'Edited' },
   message: {
     actions: 'Message actions',

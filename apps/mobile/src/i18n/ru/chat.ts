@@ -49,7 +49,7 @@ export const chat: Russian<'chat'> = {
     preparing: 'Подготовка файлов',
     tooLong: 'В сообщении может быть до {{max}} символов, а сейчас их {{length}}.',
   },
-  kind: { attachment: 'Файл', trends: 'Динамика', instruction: 'Назначение: {{title}}' },
+  kind: { attachment: 'Файл', trends: 'Динамика', instruction: 'Назначение · {{title}}' },
   status: {
     sending: 'Отправляется',
     sent: 'Отправлено',
