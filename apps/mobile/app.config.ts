@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.glomera.mobile';
+// Copies of the palette's: Expo cannot load another TypeScript file from here.
 const BRAND = '#175C50';
 const BRAND_DARK = '#12302A';
 

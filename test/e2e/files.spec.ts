@@ -137,4 +137,11 @@ test('each file that cannot be added is named with its cause, and the rest stay'
   await page.mouse.move(20, 450, { steps: 4 });
   await page.mouse.up();
   await expect(dialog(page)).toContainText(/2 of 9.*page 1\.pdf/);
+
+  await button(dialog(page), 'Close').click();
+  await button(page, 'Edit').click();
+  await button(page, 'Remove file 9').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Delete result')).toBeVisible();
+  await expect(text(page, 'Done')).toHaveCount(8);
 });
