@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { instructionRoutes, linkRoutes, messageRoutes, recordRoutes } from '@glomera/shared';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createClinic } from './render-app';
 
 const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
@@ -74,4 +75,14 @@ it('takes a doctor from an unread chat to an instruction, until the link ends', 
   void patient.call(linkRoutes.end, { params: { linkId: threadId } });
   await screen.findByText('This chat is closed');
   expect(screen.queryByText('I feel weak', { includeHiddenElements: true })).toBeNull();
+});
+
+it("returns from the emailed code to its form by the phone's own way back", async () => {
+  await (await createClinic()).openSignedOut();
+  await press('button', 'Sign in');
+  await type('Email', 'mistyped@example.test');
+  await press('button', 'Email me a code');
+  await screen.findByLabelText('Code');
+  router.back();
+  await screen.findByDisplayValue('mistyped@example.test');
 });

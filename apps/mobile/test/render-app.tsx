@@ -57,7 +57,7 @@ export async function createClinic() {
     const { ports } = await createNodePhone({ server, clock });
     const services = await startServices(ports);
     sessions.push(services.session);
-    await services.session.signIn(signedIn);
+    if (signedIn) await services.session.signIn(signedIn);
     render(
       <ServicesContext value={services}>
         <ExpoRoot context={appRoutes} location={location} />
@@ -70,5 +70,5 @@ export async function createClinic() {
   const { code } = await doctor.call(inviteRoutes.create);
   const { id: linkId } = await patient.call(linkRoutes.request, { body: { code } });
   await doctor.call(linkRoutes.accept, { params: { linkId } });
-  return { patient, doctor, threadId: linkId };
+  return { patient, doctor, threadId: linkId, openSignedOut: () => open(null, '/') };
 }

@@ -5,6 +5,7 @@ import {
   LIMITS,
   newPasswordSchema,
 } from '@glomera/shared';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -46,6 +47,8 @@ export function CodeStep({ sent, offersNewPassword, onBack }: Props): ReactNode 
   const { attempt, failure } = useAttempt();
   const [challengeId, setChallengeId] = useState(sent.challengeId);
   const form = useZodForm(schema, { code: '', newPassword: '' });
+  // The phone's own way back also returns to the form, with what was typed in it.
+  usePreventRemove(true, onBack);
 
   const submit = useSubmit(form, ({ code, newPassword }) =>
     attempt(async () => {
