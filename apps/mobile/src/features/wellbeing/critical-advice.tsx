@@ -14,14 +14,15 @@ export function CriticalAdvice({ entry }: { entry: WellbeingEntry }): ReactNode 
   const { t } = useTranslation();
   const { records } = useAccount();
   const { data: link } = useDoctorLink();
-  const { data: isUnsent = true } = useLocalQuery(
+  const { data: isUnsent = true, isPending } = useLocalQuery(
     [OUTBOX_TOPIC],
     ['unsent', entry.id, entry.updatedAt],
     () => records.isUnsent('wellbeing', entry.id),
   );
 
-  function whoKnows(): string {
+  function whoKnows(): string | undefined {
     if (link === null || link?.status === 'pending') return t('wellbeing.critical.noDoctor');
+    if (isPending) return undefined;
     if (isUnsent) return t('wellbeing.critical.unsent');
     if (!link) return t('wellbeing.critical.sent');
     return t('wellbeing.critical.flagged', { name: link.peer.displayName });
