@@ -122,7 +122,7 @@ function Controls({ dose, time, actions }: Props): ReactNode {
   return (
     <>
       {isAnswerableAt(dose, now) && (
-        <Button variant="text" {...button(t('common.undo'), actions.undo)} />
+        <Button variant="text" {...button(t('doses.undo'), actions.undo)} />
       )}
       <DoseTile
         status={doseStatusAt(dose, now)}

@@ -55,7 +55,7 @@ export function useSaveAnswer(): SaveAnswer {
     toast.show(
       `${t(`doses.status.${given.status}`)}: ${t('doses.medications', { count: answered.length })}`,
       {
-        label: t('common.undo'),
+        label: t('doses.undo'),
         onPress: () => save(answered, { status: 'pending' }),
       },
     );

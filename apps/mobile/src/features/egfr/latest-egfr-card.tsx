@@ -63,7 +63,14 @@ function LatestResult(props: { latest: EgfrResult; previous?: EgfrResult }): Rea
         <Text variant="strong">{`${t('egfr.name')} ${latest.egfr}`}</Text>
         <Text variant="detail">{t('egfr.unit')}</Text>
       </View>
-      <Text variant="detail">{before ? `${drawn} · ${before}` : drawn}</Text>
+      <View className="flex-row flex-wrap gap-x-1">
+        <Text variant="detail">{before ? `${drawn} ·` : drawn}</Text>
+        {!!before && (
+          <Text variant="detail" className="max-w-full">
+            {before}
+          </Text>
+        )}
+      </View>
     </Press>
   );
 }

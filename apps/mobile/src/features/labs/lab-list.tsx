@@ -9,6 +9,7 @@ import { Badge } from '../../ui/badge';
 import { EmptyState } from '../../ui/empty-state';
 import { Loadable } from '../../ui/loadable';
 import { List } from '../../ui/screen/list';
+import { useLastTwoResults } from '../egfr/use-results';
 import { useUnsentFiles } from '../files/use-file';
 import { LabFilterChips, type LabFilter } from './lab-filter-chips';
 import { LAB_ICONS } from './lab-icons';
@@ -24,6 +25,7 @@ export function LabList({ top, onAdd }: { top: ReactNode; onAdd: () => void }): 
   const charted = isFiltered ? filter : 'tacrolimus';
   const hasTrend = charted === 'tacrolimus' || charted === 'cbc';
   const latest = hasTrend && query.data?.find(({ type }) => type === charted);
+  const emptyTitle = useLastTwoResults().data?.length ? 'labs.noOthers' : 'labs.empty';
 
   return (
     <Loadable query={query} skeleton={[48, 40, 320, 200]}>
@@ -52,7 +54,7 @@ export function LabList({ top, onAdd }: { top: ReactNode; onAdd: () => void }): 
           empty={
             <EmptyState
               icon={LAB_ICONS[charted]}
-              title={t(isFiltered ? 'labs.noneOfType' : 'labs.empty')}
+              title={t(isFiltered ? 'labs.noneOfType' : emptyTitle)}
               message={t(isFiltered ? `labs.about.${filter}` : 'labs.emptyHint')}
               action={{
                 icon: Plus,

@@ -2,6 +2,7 @@ export const doses = {
   take: 'Take',
   skip: 'Skip',
   skipShort: 'Skip',
+  undo: 'Undo',
   takeBoth: 'Take both',
   takeAll: 'Take all {{count}}',
   actOn: '{{action}} {{name}}, {{time}}',

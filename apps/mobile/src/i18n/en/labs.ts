@@ -8,6 +8,7 @@ export const labs = {
   add: 'Add a result',
   empty: 'No results yet',
   emptyHint: 'Keep your blood tests, urine tests and scans here. Your doctor sees them too.',
+  noOthers: 'No other results yet',
   noneOfType: 'No results of this type',
   creatinine: 'Creatinine and eGFR',
   about: {

@@ -7,7 +7,7 @@ export const chat: Russian<'chat'> = {
     online: 'В сети',
     offline: 'Не в сети',
     lastSeen: 'Не в сети · был(а) {{when}}',
-    unknown: 'Подключение…',
+    unknown: 'Соединение…',
   },
   list: {
     title: 'Чаты',

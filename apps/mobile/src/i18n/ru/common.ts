@@ -21,7 +21,7 @@ export const common: Russian<'common'> = {
   retry: 'Повторить',
   save: 'Сохранить',
   saved: 'Сохранено',
-  undo: 'Отменить',
+  undo: 'Вернуть',
   optional: '{{label}} (необязательно)',
   withNew_one: '{{label}}, {{count}} новое',
   withNew_few: '{{label}}, {{count}} новых',

@@ -4,6 +4,8 @@ export const doses: Russian<'doses'> = {
   take: 'Принять',
   skip: 'Пропустить',
   skipShort: 'Пропуск',
+  // Beside a drug's name, «Отменить» would mean to discontinue it.
+  undo: 'Сбросить',
   takeBoth: 'Принять оба',
   takeAll: 'Принять все {{count}}',
   actOn: '{{action}}: {{name}}, {{time}}',

@@ -30,7 +30,7 @@ export const instructions: Russian<'instructions'> = {
   },
   formerDoctor: 'Врач: {{name}}. Наблюдение завершено.',
   dose: { was: 'было {{amount}}', same: 'без изменений' },
-  testOn: 'Дата анализа: {{day}}',
+  testOn: 'Дата: {{day}}',
   tacrolimusTest: 'Уровень такролимуса: кровь сдают до утреннего приёма.',
   withdraw: {
     action: 'Отменить назначение',

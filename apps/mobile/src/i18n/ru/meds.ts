@@ -32,7 +32,7 @@ export const meds: Russian<'meds'> = {
     tacrolimusDetail: 'В день анализа утренний приём подождёт сдачи крови',
     schedule: 'Расписание',
     days: 'Дни приёма',
-    scheduleType: { times: 'Все дни', weekdays: 'По дням', interval: 'Интервал' },
+    scheduleType: { times: 'Ежедневно', weekdays: 'По дням', interval: 'Интервал' },
     weekdays: 'Дни недели',
     interval: 'Интервал в днях',
     intervalHint: '2 — через день, считая от даты начала',

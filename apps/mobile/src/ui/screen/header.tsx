@@ -19,6 +19,8 @@ export interface HeaderProps {
 
 // The header never scrolls away, so its text grows less than the body's.
 const MAX_SCALE = 1.3;
+// Past this, such as a name with a patronymic, the title is set smaller so that it shows whole.
+const LONG_TITLE = 26;
 
 export function Header({ title, subtitle, back, actions = [] }: HeaderProps): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +38,7 @@ export function Header({ title, subtitle, back, actions = [] }: HeaderProps): Re
         <View className="flex-1">
           <Text
             role="heading"
-            variant="title"
+            variant={title.length > LONG_TITLE ? 'strong' : 'title'}
             color="onHeader"
             numberOfLines={2}
             maxFontSizeMultiplier={MAX_SCALE}
