@@ -1,5 +1,5 @@
 import type { Ports } from '@glomera/mobile/src/platform/ports';
-import { withoutBlobs } from './database';
+import { browserDatabase } from './database';
 import { browserFiles } from './files';
 import { browserScreenLock } from './screen-lock';
 import { browserSecureStore } from './secure-store';
@@ -8,7 +8,7 @@ import { browserSecureStore } from './secure-store';
 export function browserStandIns(real: Ports): Partial<Ports> {
   return {
     files: browserFiles,
-    openDatabase: async () => withoutBlobs(await real.openDatabase()),
+    openDatabase: async () => browserDatabase(await real.openDatabase()),
     screenLock: browserScreenLock(real.screenLock),
     secureStore: browserSecureStore(real.plainStore),
   };

@@ -13,7 +13,9 @@ function fromStored([column, value]: [string, SqlValue]): [string, SqlValue] {
 }
 
 /** In a browser, expo-sqlite overwrites one row's blob with the next, so bytes are kept as text. */
-export function withoutBlobs(connection: SqlConnection): SqlConnection {
+export async function browserDatabase(connection: SqlConnection): Promise<SqlConnection> {
+  // Here a write-ahead log needs sole use of the file. A short one is quick to read at launch.
+  await connection.script('PRAGMA locking_mode = EXCLUSIVE; PRAGMA wal_autocheckpoint = 100');
   return {
     ...connection,
     async query<Row>(sql: string, values: SqlValue[] = []) {
