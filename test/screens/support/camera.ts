@@ -21,11 +21,11 @@ export class Camera {
   shoot = async (page: Page, name: string) => {
     for (const theme of this.takesPictures ? (['dark', 'light'] as const) : (['light'] as const)) {
       await page.emulateMedia({ colorScheme: theme });
-      await this.frame(page, name, `${theme}-320`, SMALL);
       await this.frame(page, name, `${theme}-390`, USUAL);
       expect.soft(await accessFaults(page), `${name} ${theme}`).toEqual([]);
+      await this.frame(page, name, `${theme}-320`, SMALL);
     }
-    const restoreText = await enlargeText(page);
+    const restoreText = await enlargeText(page, USUAL.width);
     await this.frame(page, name, 'large-text', USUAL);
     await restoreText();
     await this.settle(page);

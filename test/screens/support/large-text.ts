@@ -6,8 +6,8 @@ import type { Page } from '@playwright/test';
  * Layouts go by width over text scale, so the window reports half its width. Each text doubles up
  * to its own `maxFontSizeMultiplier`, which only React knows.
  */
-export async function enlargeText(page: Page) {
-  const undo = await page.evaluateHandle(() => {
+export async function enlargeText(page: Page, windowWidth: number) {
+  const undo = await page.evaluateHandle((width) => {
     interface Fiber {
       return?: Fiber;
       memoizedProps?: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number };
@@ -19,7 +19,7 @@ export async function enlargeText(page: Page) {
       return props?.maxFontSizeMultiplier ?? scaleOf(fiber.return);
     };
 
-    const sheet = document.head.appendChild(document.createElement('style'));
+    const style = document.head.appendChild(document.createElement('style'));
     let count = 0;
     const enlarge = () => {
       const texts = [...document.querySelectorAll<HTMLElement>('[dir]:not([data-large])')];
@@ -31,7 +31,7 @@ export async function enlargeText(page: Page) {
       });
       texts.forEach((text, index) => {
         text.dataset.large = String(++count);
-        sheet.append(`[data-large="${count}"] ${rules[index]}`);
+        style.sheet!.insertRule(`[data-large="${count}"] ${rules[index]}`);
       });
     };
     const observer = new MutationObserver(enlarge);
@@ -39,18 +39,18 @@ export async function enlargeText(page: Page) {
     enlarge();
 
     const viewport = window.visualViewport!;
-    Object.defineProperty(viewport, 'width', { value: viewport.width / 2, configurable: true });
+    Object.defineProperty(viewport, 'width', { value: width / 2, configurable: true });
     viewport.dispatchEvent(new Event('resize'));
 
     return () => {
       observer.disconnect();
-      sheet.remove();
+      style.remove();
       document
         .querySelectorAll('[data-large]')
         .forEach((text) => text.removeAttribute('data-large'));
       Reflect.deleteProperty(viewport, 'width');
       viewport.dispatchEvent(new Event('resize'));
     };
-  });
+  }, windowWidth);
   return () => undo.evaluate((restore) => restore());
 }

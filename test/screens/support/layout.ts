@@ -5,12 +5,15 @@ const IN_FRONT = 'body *:not([aria-hidden="true"] *)';
 
 export async function untilStill(page: Page) {
   await page.evaluate(async () => {
-    let [before, stillFrames] = ['', 0];
+    let stillFrames = 0;
+    const observer = new MutationObserver(() => (stillFrames = -1));
+    const anyChange = { subtree: true, childList: true, attributes: true, characterData: true };
+    observer.observe(document.body, anyChange);
     for (let frame = 0; stillFrames < 4 && frame < 120; frame++) {
       await new Promise(requestAnimationFrame);
-      stillFrames = document.body.innerHTML === before ? stillFrames + 1 : 0;
-      before = document.body.innerHTML;
+      stillFrames++;
     }
+    observer.disconnect();
   });
 }
 
