@@ -3,19 +3,18 @@ import { instantSchema, toInstant } from '@glomera/shared';
 import { localSettings, type LocalOptions } from './local-settings';
 import { startMailCatcher } from './mail-catcher';
 
-export type DevBackendOptions = LocalOptions & { mailPort?: number };
+export type DevBackendOptions = LocalOptions & { clockOffset?: number };
 
 /** Pages of this machine only: any other site could otherwise read the caught codes. */
 const LOCAL_ORIGIN = /^http:\/\/(([\w-]+\.)*localhost|127\.0\.0\.1)(:\d+)?$/;
 
 /** The real backend, plus what a browser needs: CORS, the caught mail and a clock to move. */
 export async function startDevBackend({
-  mailPort,
+  clockOffset = 0,
   ...options
 }: DevBackendOptions): Promise<{ url: string; close(): Promise<void> }> {
-  let offset = 0;
-  const clock = { now: () => Date.now() + offset };
-  const mail = await startMailCatcher(mailPort);
+  const clock = { now: () => Date.now() + clockOffset };
+  const mail = await startMailCatcher();
   const server = await createServer(localSettings(mail.port, options), { clock });
 
   server.app.enableCors({
@@ -28,7 +27,7 @@ export async function startDevBackend({
   void fastify.register(async (dev) => {
     dev.get<{ Querystring: { to?: string } }>('/dev/mail', async ({ query }) => mail.to(query.to));
     dev.post<{ Body: { now: unknown } }>('/dev/clock', async ({ body }) => {
-      offset = body.now === null ? 0 : Date.parse(instantSchema.parse(body.now)) - Date.now();
+      clockOffset = body.now === null ? 0 : Date.parse(instantSchema.parse(body.now)) - Date.now();
       await server.sweep();
       return { now: toInstant(clock.now()) };
     });

@@ -1,22 +1,21 @@
 import { times, useApi, type TestUser } from '@glomera/backend/test';
-import { forkDevBackend, type BackendProcess } from '@glomera/dev/server/fork-backend';
+import type { BackendProcess } from '@glomera/dev/server/fork-backend';
 import { linkRoutes, OFFLINE_AFTER_MS, toInstant } from '@glomera/shared';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { changesOf } from '../../apps/backend/test/harness/chat';
 import { bodiesOn, inChat, isOnlineFor, shownOn } from './chat-views';
 import { TestPhone } from './test-phone';
 
 const api = useApi();
+const clock = { now: () => Date.now() + api.clockOffset };
 let processes: BackendProcess[];
 
 beforeAll(async () => {
-  const options = { ...api.settings, logLevel: 'warn' as const };
-  processes = await Promise.all(times(3, () => forkDevBackend(options)));
+  processes = await Promise.all(times(3, () => api.forkServer()));
 });
-afterAll(() => Promise.all(processes.map(({ kill }) => kill())));
 
 async function phoneOn({ url }: BackendProcess, user: TestUser) {
-  return inChat(await TestPhone.of({ url, clock: Date }, user));
+  return inChat(await TestPhone.of({ url, clock }, user));
 }
 
 async function pairOnTwoProcesses() {
@@ -80,7 +79,7 @@ test('killing either process loses and doubles nothing, and leaves nobody online
   await fetch(`${survivor.url}/dev/clock`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ now: toInstant(Date.now() + OFFLINE_AFTER_MS) }),
+    body: JSON.stringify({ now: toInstant(clock.now() + OFFLINE_AFTER_MS) }),
   });
   await expect.poll(() => isOnlineFor(doctors, stranded.id)).toBe(false);
 });

@@ -10,7 +10,7 @@ const row = (scope, name: string) => scope.getByRole('button', { name });
 
 tour('Chat and instructions', async ({ clinic, story, shoot, t }) => {
   const { words } = story;
-  const { patient, doctor, linkId: threadId } = await story.recipient();
+  const { patient, doctor, linkId: threadId } = await story.recipient({ medications: 2 });
   const other = await story.patient({ displayName: words('Pavel Volkov', 'Павел Волков') });
   const otherId = await clinic.link(other, doctor);
   await say(other, otherId, words('May I take ibuprofen?', 'Можно ли мне принять ибупрофен?'));

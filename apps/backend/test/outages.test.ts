@@ -1,5 +1,4 @@
 import { setTimeout } from 'node:timers/promises';
-import { forkDevBackend } from '@glomera/dev/server/fork-backend';
 import { ApiError, authRoutes, profileRoutes, syncRoutes } from '@glomera/shared';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { operationRoutes } from '../src/presentation/operations/operations.controller';
@@ -53,14 +52,13 @@ async function startLoad(url: string) {
 
 describe('under load', () => {
   it('a killed backend loses no acknowledged write', async () => {
-    const options = { ...api.settings, logLevel: 'warn' as const };
-    const first = await forkDevBackend(options);
+    const first = await api.forkServer();
     onTestFinished(first.stop);
     const load = await startLoad(first.url);
     await load.progress();
 
     await first.kill();
-    const second = await forkDevBackend({ ...options, port: Number(new URL(first.url).port) });
+    const second = await api.forkServer({ port: Number(new URL(first.url).port) });
     onTestFinished(second.stop);
     await load.progress();
     await load.expectNothingLost();
@@ -71,11 +69,7 @@ describe('under load', () => {
     const database = new URL(api.settings.databaseUrl);
     const network = await cuttableProxy(database.hostname, Number(database.port || 5432));
     database.host = `127.0.0.1:${network.port}`;
-    const backend = await forkDevBackend({
-      ...api.settings,
-      databaseUrl: database.href,
-      logLevel: 'silent',
-    });
+    const backend = await api.forkServer({ databaseUrl: database.href, logLevel: 'silent' });
     onTestFinished(backend.stop);
     const probe = (name: 'health' | 'ready') =>
       refusal(new ApiClient(backend.url).call(operationRoutes[name]));

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { ApiClient } from '@glomera/dev/server/api-client';
 import { createScratchDatabase } from '@glomera/dev/server/database';
+import { forkDevBackend } from '@glomera/dev/server/fork-backend';
 import { localSettings } from '@glomera/dev/server/local-settings';
 import { startMailCatcher, type MailCatcher } from '@glomera/dev/server/mail-catcher';
 import { signUp, type Newcomer } from '@glomera/dev/server/sign-up';
@@ -12,11 +13,14 @@ import pg from 'pg';
 import { afterAll, beforeAll, vi } from 'vitest';
 import { createServer, type Server, type Settings } from '../../src';
 import { Database } from '../../src/infrastructure/database/database';
+import { Jobs } from '../../src/infrastructure/jobs/jobs';
 import { PASSWORD, TestUser } from './test-user';
 
 /** A Monday. */
 export const START = '2027-03-01T09:00:00.000Z';
 
+/** As a cron pattern: 31 February. */
+const NEVER = '0 0 31 2 *';
 const BACKGROUND_STATEMENT = /graphile_worker|"(select|notify|active_peers)"/;
 
 type ApiOptions = Partial<Settings> & { durable?: boolean };
@@ -33,6 +37,8 @@ class TestClock {
 /** The real server, on a database, a files directory and a mail catcher of its own. */
 export class TestApi {
   readonly clock = new TestClock();
+  /** What a forked server adds to the real time, so that its clock runs on from `START`. */
+  readonly clockOffset = Date.parse(START) - Date.now();
   /** Every line that the servers logged. */
   readonly logs: string[] = [];
   settings!: Settings;
@@ -74,7 +80,22 @@ export class TestApi {
       { clock: this.clock, logStream: { write: (line) => this.log(line) } },
     );
     this.cleanUps.push(server.close);
+    // Sweeps run when a test calls `settle`, and not whenever a real minute ends.
+    for (const sweep of server.app.get(Jobs)['sweeps']) sweep.match = NEVER;
     return { server, url: await server.listen() };
+  }
+
+  /** A further server, in a process that can be killed. */
+  async forkServer(overrides: Partial<Settings> = {}) {
+    const { settings, clockOffset } = this;
+    const server = await forkDevBackend({
+      ...settings,
+      clockOffset,
+      logLevel: 'warn',
+      ...overrides,
+    });
+    this.cleanUps.push(server.kill);
+    return server;
   }
 
   async signUp(role: Role, fields: Partial<Newcomer> = {}) {
