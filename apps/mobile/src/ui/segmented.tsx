@@ -43,7 +43,7 @@ export function Segmented<const Value>(
           >
             <View
               className={cx(
-                'grow items-center justify-center rounded-md border px-1.5',
+                'grow items-center justify-center rounded-md border px-1',
                 chosen ? 'border-outline bg-card' : 'border-transparent',
               )}
             >

@@ -16,7 +16,7 @@ export const problems = {
   not_above_lower: 'The upper limit must be above the lower one',
   forbidden_character: 'This holds a character that cannot be saved',
 
-  not_a_number: 'Enter a number, in digits',
+  not_a_number: 'Enter only a number, with no letters or units',
   several_separators: 'Use only one decimal point or comma',
   ambiguous_thousands: 'The comma can be read two ways. Type {{whole}} or {{decimal}}',
 

@@ -18,7 +18,7 @@ export const overview: Russian<'overview'> = {
     neverSynced: 'Данных ещё нет',
   },
   part: 'Раздел',
-  parts: { summary: 'Обзор', meds: 'Терапия', labs: 'Анализы', calendar: 'Дневник' },
+  parts: { summary: 'Обзор', meds: 'Дозы', labs: 'Анализы', calendar: 'Дневник' },
   tiles: {
     adherence: 'Принято доз',
     doses_one: '{{taken}} из {{count}} дозы',

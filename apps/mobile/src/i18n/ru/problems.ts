@@ -22,7 +22,7 @@ export const problems: Russian<'problems'> = {
   not_above_lower: 'Верхняя граница должна быть больше нижней',
   forbidden_character: 'В тексте есть символ, который нельзя сохранить',
 
-  not_a_number: 'Введите число цифрами',
+  not_a_number: 'Введите только число, без букв и единиц',
   several_separators: 'В числе может быть только одна запятая или точка',
   ambiguous_thousands: 'Запятую можно понять по-разному. Введите {{whole}} или {{decimal}}',
 

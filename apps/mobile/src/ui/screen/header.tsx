@@ -24,6 +24,7 @@ const LONG_TITLE = 26;
 
 export function Header({ title, subtitle, back, actions = [] }: HeaderProps): ReactNode {
   const { t } = useTranslation();
+  const isLong = title.length > LONG_TITLE;
   return (
     <HeaderGround>
       <View className="min-h-[72px] flex-row items-center gap-2.5 px-4 py-3">
@@ -38,9 +39,9 @@ export function Header({ title, subtitle, back, actions = [] }: HeaderProps): Re
         <View className="flex-1">
           <Text
             role="heading"
-            variant={title.length > LONG_TITLE ? 'strong' : 'title'}
+            variant={isLong ? 'strong' : 'title'}
             color="onHeader"
-            numberOfLines={2}
+            numberOfLines={isLong ? 3 : 2}
             maxFontSizeMultiplier={MAX_SCALE}
           >
             {title}
