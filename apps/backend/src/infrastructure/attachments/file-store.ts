@@ -6,6 +6,7 @@ import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { fileTypeFromFile } from 'file-type';
 import { Clock } from '../../domain/clock';
 import { SETTINGS, type Settings } from '../../settings';
+import { freedAfterUse } from './freed-after-use';
 
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
 const PRIVATE_FILE = { mode: 0o600, flush: true };
@@ -42,7 +43,7 @@ export class FileStore implements OnModuleInit {
   ): Promise<T> {
     const path = join(this.incoming, `${this.clock.now()}_${randomUUID()}`);
     try {
-      await writeFile(path, bytes, PRIVATE_FILE);
+      await writeFile(path, freedAfterUse(bytes), PRIVATE_FILE);
       const mime = (await fileTypeFromFile(path).catch(() => undefined))?.mime;
       return await decide({ mime, keepAs: (objectKey) => this.keep(path, objectKey) });
     } finally {
