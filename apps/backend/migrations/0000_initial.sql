@@ -128,13 +128,18 @@ CREATE TABLE "invite_codes" (
 CREATE TABLE "assessments" (
 	"link_id" uuid PRIMARY KEY NOT NULL,
 	"valid_until" timestamp with time zone NOT NULL,
+	"seq" bigint NOT NULL,
+	"week_from" timestamp with time zone NOT NULL,
+	"week_to" timestamp with time zone NOT NULL,
+	"next_due_at" timestamp with time zone,
 	"raised_at" timestamp with time zone,
 	"version" integer NOT NULL,
 	"rank" smallint NOT NULL,
 	"inputs" text NOT NULL,
 	"name_key" text COLLATE "C" NOT NULL,
 	"summary" json NOT NULL,
-	"memory" json NOT NULL
+	"memory" json NOT NULL,
+	"evidence" text[] NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "reviewed_flags" (

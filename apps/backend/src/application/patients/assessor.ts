@@ -1,6 +1,6 @@
 import { isKind, localDay, READING_KINDS, type SyncRecord } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
-import type { LinkScope } from '../../domain/access';
+import type { ActiveLink, LinkScope } from '../../domain/access';
 import { Clock } from '../../domain/clock';
 import { assess } from '../../domain/patients/assess';
 import { Database, type Queries } from '../../infrastructure/database/database';
@@ -21,6 +21,8 @@ const BATCH_SIZE = 20;
 function mayRaiseFlag(record: SyncRecord): boolean {
   return !isKind(record, 'dose') || (record.data?.status === 'skipped' && record.data.critical);
 }
+
+const idsOf = (links: { linkId: string }[]): string[] => links.map(({ linkId }) => linkId);
 
 /** Keeps flags and worklist rows true: after writes, as time passes, and before every read. */
 @Injectable()
@@ -46,7 +48,9 @@ export class Assessor {
 
   /** One query when nothing is outdated. */
   async refresh(among: Among): Promise<void> {
-    const linkIds = await this.assessments.outdated(among, this.clock.now());
+    const outdated = await this.assessments.outdated(among, this.clock.now());
+    const recounted = await this.recount(idsOf(outdated.filter((link) => link.byRecordsOnly)));
+    const linkIds = idsOf(outdated).filter((linkId) => !recounted.has(linkId));
     const assessRest = async (): Promise<void> => {
       while (linkIds.length > 0)
         linkIds.push(...(await this.assessBatch(linkIds.splice(0, BATCH_SIZE))));
@@ -64,6 +68,14 @@ export class Assessor {
       await change(transaction);
     });
     await this.refresh({ patientId: scope.patientId });
+  }
+
+  /** Gives the links that needed no more than a new count of their doses. */
+  private async recount(linkIds: string[]): Promise<Set<string>> {
+    if (linkIds.length === 0) return new Set();
+    const recounted = await this.assessments.recount(linkIds, this.clock.now());
+    await this.announce(recounted.filter(({ isNews }) => isNews));
+    return new Set(idsOf(recounted));
   }
 
   /** Gives the links to look at again, because someone else saved theirs first. */
@@ -84,13 +96,15 @@ export class Assessor {
         await this.mailer.enqueue(alert, transaction);
       return kept;
     });
-    await Promise.all(
-      saved
-        .filter(({ isNews }) => isNews)
-        .map(({ subject: { doctorId, patientId } }) =>
-          this.realtime.publish([doctorId], 'worklist.changed', { patientId }),
-        ),
-    );
+    await this.announce(saved.filter(({ isNews }) => isNews).map(({ subject }) => subject));
     return results.filter((result) => !saved.includes(result)).map(({ subject }) => subject.linkId);
+  }
+
+  private async announce(links: ActiveLink[]): Promise<void> {
+    await Promise.all(
+      links.map(({ doctorId, patientId }) =>
+        this.realtime.publish([doctorId], 'worklist.changed', { patientId }),
+      ),
+    );
   }
 }

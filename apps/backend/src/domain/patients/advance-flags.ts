@@ -26,6 +26,10 @@ export interface FlagState {
   raised: Record<string, FlagLevel>;
 }
 
+export function sourcesOf(flags: Flag[]): string[] {
+  return flags.flatMap(({ entries }) => entries.map(({ source }) => source));
+}
+
 /** Marks an entry as corrected, deleted or resolved, and keeps its original numbers. */
 function revisit(entry: FlagEntry, checks: Check[], { today }: PatientTime): FlagEntry {
   const check = checks.find(({ kind, source }) => kind === entry.kind && source === entry.source);

@@ -11,7 +11,6 @@ import {
   findingsOf,
   HOUR_MS,
   medicationStatusOn,
-  MISSED_AFTER_MS,
   READING_KINDS,
   SILENT_AFTER_MS,
   toInstant,
@@ -23,7 +22,7 @@ import {
   type PatientSummary,
   type PatientTime,
 } from '@glomera/shared';
-import { advanceFlags } from './advance-flags';
+import { advanceFlags, sourcesOf } from './advance-flags';
 import type { Alert } from './alert-mails';
 import { RANKS, type Assessment, type Facts, type Memory, type Subject } from './assessment';
 
@@ -49,15 +48,15 @@ function overdueUnread({ instructions }: Facts, now: number): string[] {
     .map(({ id, revision }) => `${id} ${revision}`);
 }
 
-function nextChange(
-  subject: Subject,
-  facts: Facts,
-  { now, today, timeZone }: PatientTime,
-): Instant {
+/** It ends with the patient's day. */
+export function weekOf({ today, timeZone }: PatientTime): Assessment['week'] {
+  return adherenceWindow(7, today, timeZone);
+}
+
+function nextChange(subject: Subject, facts: Facts, dayEnd: Instant, now: number): Instant {
   const moments = [
-    Date.parse(adherenceWindow(1, today, timeZone).to),
+    Date.parse(dayEnd),
     Date.parse(subject.lastHeardAt) + SILENT_AFTER_MS,
-    ...(facts.nextDueAt ? [Date.parse(facts.nextDueAt) + MISSED_AFTER_MS] : []),
     ...facts.instructions.flatMap(({ revisedAt }) =>
       [REMIND_AFTER_MS, DOSE_CHANGE_DUE_MS].map((delay) => Date.parse(revisedAt) + delay),
     ),
@@ -132,6 +131,7 @@ export function assess(subject: Subject, facts: Facts, time: PatientTime): Asses
     concerns,
     ...latestFigures(facts, today),
   };
+  const week = weekOf(time);
   return {
     subject,
     memory: { flags, raised, criticalDrugs, reminded },
@@ -142,7 +142,10 @@ export function assess(subject: Subject, facts: Facts, time: PatientTime): Asses
         .flatMap((flag) => (flag.level === level ? flag.raisedAt : []))
         .sort()
         .at(-1) ?? null,
-    validUntil: nextChange(subject, facts, time),
+    validUntil: nextChange(subject, facts, week.to, now),
+    nextDueAt: facts.nextDueAt,
+    week,
+    evidence: [...new Set([...facts.dose.map(({ id }) => id), ...sourcesOf(flags)])],
     alerts,
     isNews: !isDeepStrictEqual([summary, flags], [subject.summary, before.flags]),
   };

@@ -29,7 +29,9 @@ export interface Subject extends ActiveLink {
   timeZone: string;
   transplantDate: Day | null;
   lastHeardAt: Instant;
-  /** Changes whenever anything that an assessment reads does. */
+  /** Of the last change to the patient's records. */
+  seq: number;
+  /** Changes whenever anything else that an assessment reads does. */
   inputs: string;
   /** These three are the last assessment's. Before the first, the version is 0. */
   version: number;
@@ -56,8 +58,13 @@ export interface Assessment {
   /** The worklist is ordered by this, then by the latest `raisedAt`, then by name. */
   rank: number;
   raisedAt: Instant | null;
-  /** When time alone will change the result. */
+  /** When time alone will change the result, unless the next dose is missed before then. */
   validUntil: Instant;
+  nextDueAt: Instant | null;
+  /** The doses that the summary counts are due in this time. */
+  week: { from: Instant; to: Instant };
+  /** Has the id of every dose that bears on the flags. Any other does only once it lapses. */
+  evidence: string[];
   alerts: Alert[];
   /** Whether the doctor would see a difference. */
   isNews: boolean;

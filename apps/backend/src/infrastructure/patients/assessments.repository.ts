@@ -1,43 +1,20 @@
-import { searchKey, SILENT_AFTER_MS, toInstant, type Instant } from '@glomera/shared';
+import { searchKey } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
-import type { LinkScope } from '../../domain/access';
+import type { ActiveLink, LinkScope } from '../../domain/access';
 import type { Assessment, Subject } from '../../domain/patients/assessment';
-import { Database, type Queries, type Statement } from '../database/database';
+import { Database, type Queries } from '../database/database';
+import { OF_ALL, OF_DOCTOR, OF_PATIENT, RECOUNT, SUBJECTS, timesAt } from './assessment-statements';
 
 /** One doctor's patients, one patient, or everyone who is linked. */
 export type Among = { doctorId: string } | { patientId: string } | 'all';
 
-const INPUTS = `concat_ws(' ', head.seq, thread.last_change_id, head.last_sync_at > $2,
-  patient.time_zone, patient.transplant_date, patient.display_name)`;
+interface Outdated {
+  linkId: string;
+  /** Whether it would still hold if the patient had written nothing. */
+  byRecordsOnly: boolean;
+}
 
-/** `$1` and `$2` are the values of `timesAt`. */
-const OUTDATED = `
-  from doctor_links link
-  join users patient on patient.id = link.patient_id
-  join record_heads head on head.patient_id = link.patient_id
-  left join threads thread on thread.id = link.id
-  left join assessments on link_id = link.id
-  where link.status = 'active' and (valid_until > $1 and inputs = ${INPUTS}) is not true`;
-
-const timesAt = (now: number): Instant[] => [toInstant(now), toInstant(now - SILENT_AFTER_MS)];
-
-const outdatedBy = (column: string): Statement => ({
-  name: `outdated_by_${column}`,
-  text: `select link.id ${OUTDATED} and link.${column} = $3`,
-});
-const OF_DOCTOR = outdatedBy('doctor_id');
-const OF_PATIENT = outdatedBy('patient_id');
-const OF_ALL = { text: `select link.id ${OUTDATED}` };
-
-const SUBJECTS = {
-  name: 'assessment_subjects',
-  text: `
-    select link.id as "linkId", link.patient_id as "patientId", link.doctor_id as "doctorId",
-      display_name as "displayName", time_zone as "timeZone", transplant_date as "transplantDate",
-      greatest(head.last_sync_at, link.created_at) as "lastHeardAt",
-      ${INPUTS} as inputs, coalesce(version, 0) as version, memory, summary
-    ${OUTDATED} and link.id = any($3)`,
-};
+type Recount = ActiveLink & Pick<Assessment, 'isNews'>;
 
 // Rows are locked in one order, so that two batches cannot deadlock.
 const SAVE = {
@@ -46,9 +23,11 @@ const SAVE = {
     insert into assessments as held
     select * from json_populate_recordset(null::assessments, $1) order by link_id
     on conflict (link_id) do update set
-      (valid_until, raised_at, version, rank, inputs, name_key, summary, memory) =
-      (excluded.valid_until, excluded.raised_at, excluded.version, excluded.rank,
-       excluded.inputs, excluded.name_key, excluded.summary, excluded.memory)
+      (valid_until, seq, week_from, week_to, next_due_at, raised_at, version, rank, inputs,
+       name_key, summary, memory, evidence) =
+      (excluded.valid_until, excluded.seq, excluded.week_from, excluded.week_to,
+       excluded.next_due_at, excluded.raised_at, excluded.version, excluded.rank, excluded.inputs,
+       excluded.name_key, excluded.summary, excluded.memory, excluded.evidence)
     where excluded.version = held.version + 1
     returning link_id as id`,
 };
@@ -66,11 +45,19 @@ export class AssessmentsRepository {
   constructor(private readonly database: Database) {}
 
   /** The active links whose assessment is missing, has expired, or read what has since changed. */
-  outdated(among: Among, now: number): Promise<string[]> {
-    if (among === 'all') return this.ids(this.database, OF_ALL, timesAt(now));
+  outdated(among: Among, now: number): Promise<Outdated[]> {
+    if (among === 'all') return this.database.query(OF_ALL, timesAt(now));
     return 'doctorId' in among
-      ? this.ids(this.database, OF_DOCTOR, [...timesAt(now), among.doctorId])
-      : this.ids(this.database, OF_PATIENT, [...timesAt(now), among.patientId]);
+      ? this.database.query(OF_DOCTOR, [...timesAt(now), among.doctorId])
+      : this.database.query(OF_PATIENT, [...timesAt(now), among.patientId]);
+  }
+
+  /**
+   * Brings up to date, and gives, those of the links where only doses have changed, and none that
+   * bears on a flag. That is most changes, and needs no record to be loaded.
+   */
+  recount(linkIds: string[], now: number): Promise<Recount[]> {
+    return this.database.query<Recount>(RECOUNT, [...timesAt(now), linkIds]);
   }
 
   /** Those of the links that are still outdated. */
@@ -80,19 +67,24 @@ export class AssessmentsRepository {
 
   /** Gives those that were saved. The others were overtaken by a review or another assessment. */
   async save(results: Assessment[], transaction: Queries): Promise<Assessment[]> {
-    const rows = results.map(({ subject, validUntil, raisedAt, rank, summary, memory }) => ({
+    const rows = results.map(({ subject, ...result }) => ({
       link_id: subject.linkId,
-      valid_until: validUntil,
-      raised_at: raisedAt,
+      valid_until: result.validUntil,
+      seq: subject.seq,
+      week_from: result.week.from,
+      week_to: result.week.to,
+      next_due_at: result.nextDueAt,
+      raised_at: result.raisedAt,
       version: subject.version + 1,
-      rank,
+      rank: result.rank,
       inputs: subject.inputs,
       name_key: searchKey(subject.displayName),
-      summary,
-      memory,
+      summary: result.summary,
+      memory: result.memory,
+      evidence: result.evidence,
     }));
-    const saved = new Set(await this.ids(transaction, SAVE, [JSON.stringify(rows)]));
-    return results.filter(({ subject }) => saved.has(subject.linkId));
+    const saved = await transaction.query<{ id: string }>(SAVE, [JSON.stringify(rows)]);
+    return results.filter(({ subject }) => saved.some(({ id }) => id === subject.linkId));
   }
 
   /** Also locks the assessment until the transaction ends. */
@@ -102,9 +94,5 @@ export class AssessmentsRepository {
 
   async deleteEnded(): Promise<void> {
     await this.database.query(DELETE_ENDED);
-  }
-
-  private async ids(queries: Queries, statement: Statement, values: unknown[]): Promise<string[]> {
-    return (await queries.query<{ id: string }>(statement, values)).map(({ id }) => id);
   }
 }

@@ -11,10 +11,12 @@ import {
   type RecordKind,
 } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
+import { sourcesOf } from '../../domain/patients/advance-flags';
+import { weekOf } from '../../domain/patients/assess';
 import type { Facts, Subject } from '../../domain/patients/assessment';
 import { instantText } from '../database/columns';
 import { Database } from '../database/database';
-import { doseCountsJson } from './dose-counts';
+import { doseFigures, isLapse } from './dose-counts';
 
 interface FactsRequest {
   subject: Subject;
@@ -52,11 +54,8 @@ const FACTS = {
       ${entities('lab', recent('lab'), FLAGGED)},
       ${entities('vital', recent('vital'), FLAGGED)},
       ${entities('medication', 'sort_time is not null')},
-      ${entities('dose', `sort_time >= asked.dose and (status = 'skipped' or status = 'pending' and sort_time <= $2)`, FLAGGED)},
-      (select ${doseCountsJson('$2', 'asked."from"')} ${rowsOf('dose')}
-        and sort_time >= asked."from" and sort_time < asked."to") as week,
-      (select min(sort_time) ${rowsOf('dose')}
-        and sort_time > $2 and status = 'pending') as "nextDueAt",
+      ${entities('dose', `sort_time >= asked.dose and ${isLapse('$2')}`, FLAGGED)},
+      ${doseFigures('$2', 'asked')},
       array(select json_build_object('from', target."from", 'min', min, 'max', max)
         from tacrolimus_targets target where patient_id = asked.patient_id
         order by target."from") as targets,
@@ -65,9 +64,24 @@ const FACTS = {
           and deleted_at is null) as instructions
     from json_to_recordset($1) as asked(
       position int, link_id uuid, patient_id uuid, sources text[],
-      ${[...READING_KINDS, 'dose', '"from"', '"to"'].map((column) => `${column} timestamptz`).join()})
+      ${[...READING_KINDS, 'dose', 'week_from', 'week_to'].map((column) => `${column} timestamptz`).join()})
     order by asked.position`,
 };
+
+function toAsked({ subject, time }: FactsRequest, position: number): object {
+  const { today, timeZone } = time;
+  const week = weekOf(time);
+  return {
+    position,
+    link_id: subject.linkId,
+    patient_id: subject.patientId,
+    sources: sourcesOf(subject.memory?.flags ?? []),
+    ...Object.fromEntries(READING_KINDS.map((kind) => [kind, readingsNeededFrom(kind, today)])),
+    dose: adherenceWindow(FLAG_WINDOW_DAYS + LAPSE_WINDOW_DAYS, today, timeZone).from,
+    week_from: week.from,
+    week_to: week.to,
+  };
+}
 
 @Injectable()
 export class FactsRepository {
@@ -75,17 +89,8 @@ export class FactsRepository {
 
   /** One query, however many patients. */
   async load(requests: FactsRequest[], now: number): Promise<(FactsRequest & { facts: Facts })[]> {
-    const asked = requests.map(({ subject, time: { today, timeZone } }, position) => ({
-      position,
-      link_id: subject.linkId,
-      patient_id: subject.patientId,
-      sources: subject.memory?.flags.flatMap(({ entries }) => entries.map(({ source }) => source)),
-      ...Object.fromEntries(READING_KINDS.map((kind) => [kind, readingsNeededFrom(kind, today)])),
-      dose: adherenceWindow(FLAG_WINDOW_DAYS + LAPSE_WINDOW_DAYS, today, timeZone).from,
-      ...adherenceWindow(7, today, timeZone),
-    }));
     const rows = await this.database.query<Facts>(FACTS, [
-      JSON.stringify(asked),
+      JSON.stringify(requests.map(toAsked)),
       toInstant(now - MISSED_AFTER_MS),
     ]);
     return requests.map((request, position) => ({ ...request, facts: rows[position] as Facts }));

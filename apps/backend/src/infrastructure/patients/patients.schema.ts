@@ -1,5 +1,6 @@
 import type { Flag, PatientSummary } from '@glomera/shared';
 import {
+  bigint,
   date,
   doublePrecision,
   index,
@@ -22,6 +23,11 @@ export const assessments = pgTable('assessments', {
     .primaryKey()
     .references(() => doctorLinks.id, { onDelete: 'cascade' }),
   validUntil: instant().notNull(),
+  /** The last of the patient's changes that it covers. */
+  seq: bigint({ mode: 'number' }).notNull(),
+  weekFrom: instant().notNull(),
+  weekTo: instant().notNull(),
+  nextDueAt: instant(),
   raisedAt: instant(),
   version: integer().notNull(),
   rank: smallint().notNull(),
@@ -30,6 +36,7 @@ export const assessments = pgTable('assessments', {
   /** Kept as text, which the worklist takes as it is. */
   summary: json().$type<PatientSummary>().notNull(),
   memory: json().$type<Memory>().notNull(),
+  evidence: text().array().notNull(),
 });
 
 export const reviewedFlags = pgTable(
