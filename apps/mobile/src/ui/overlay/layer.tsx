@@ -64,7 +64,8 @@ export function Layer({ label, onClose, children }: LayerProps): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={isCovered}
+      // Android gives each its own window, and TalkBack reads only the top one.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onClose}
     >
       {content}
