@@ -2,14 +2,14 @@ import { SOCKET_PATH, type Route } from '@glomera/shared';
 import { WebSocket } from 'ws';
 import type { Server, SocketListener } from '../../apps/mobile/src/platform/ports';
 
-export interface SentRequest {
+interface SentRequest {
   method: string;
   path: string;
   body: RequestInit['body'];
 }
 
 /** Stands between the phone and the server. It may hold, repeat, skip or answer `send`. */
-export type Interceptor = (send: () => Promise<Response>, sent: SentRequest) => Promise<Response>;
+type Interceptor = (send: () => Promise<Response>, sent: SentRequest) => Promise<Response>;
 
 function isCallOf({ method, path }: Route, sent: SentRequest) {
   const pattern = new RegExp(`${path.replace(/:\w+/g, '[^/]+')}$`);

@@ -47,7 +47,7 @@ const ADDRESS_VALUES = [
 ];
 const KEYS = ['a\0b', 'a\ud800', '__proto__', ' __proto__', 'constructor'];
 
-export interface Spoiled {
+interface Spoiled {
   path: string[];
   value: unknown;
   isNeverValid: boolean;

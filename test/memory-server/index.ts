@@ -8,7 +8,7 @@ import { serveRecords } from './records';
 import { Threads } from './threads';
 import { World } from './world';
 
-export interface MemoryServer extends Server {
+interface MemoryServer extends Server {
   /** The last code that was mailed to an address. */
   codeFor(email: string): string;
   /** Does what the real server does as time passes. */

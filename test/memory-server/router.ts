@@ -56,7 +56,7 @@ export class Router {
   }
 }
 
-export interface PageQuery {
+interface PageQuery {
   cursor?: string;
   limit: number;
 }

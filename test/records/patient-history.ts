@@ -43,7 +43,7 @@ function around(middle: number, spread: number, seed: number, decimals = 0) {
 }
 
 /** An invented recipient's records, up to but not including today. */
-export function patientHistory(patientId: string, options: HistoryOptions) {
+function patientHistory(patientId: string, options: HistoryOptions) {
   const { now, zone, locale, days = 100, creatinine = 112 } = options;
   const today = localDay(now, zone);
   const at = (day: Day, time: string) => dueInstant(day, time, zone);
