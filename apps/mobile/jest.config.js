@@ -8,7 +8,15 @@ const UNTRANSPILED = [
   'lucide-react-native',
   '@shopify/flash-list',
 ];
+/** These need none of Babel's plugins here, and Sucrase compiles them in a fraction of the time. */
+const PLAIN = [
+  'expo-router',
+  'react-native-(calendars|gesture-handler|reanimated|screens|svg)',
+  '@shopify/flash-list',
+];
+
 const SCRIPTS = '\\.[jt]sx?$';
+const sucrase = ['@sucrase/jest-plugin', { jsxRuntime: 'automatic' }];
 
 const project = (platform) => {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
@@ -21,7 +29,11 @@ const project = (platform) => {
     testMatch: ['<rootDir>/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
-    transform: { [SCRIPTS]: babel, '\\.mjs$': babel },
+    transform: {
+      [`/node_modules/(${PLAIN.join('|')})/.*${SCRIPTS}`]: sucrase,
+      [SCRIPTS]: babel,
+      '\\.mjs$': babel,
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
   };
 };

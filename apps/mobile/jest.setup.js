@@ -1,4 +1,7 @@
 /* global jest */
+// Babel writes this value into the files that it compiles. The others read it here.
+Object.assign(process.env, { EXPO_OS: process.env.EXPO_OS });
+
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
 
