@@ -20,7 +20,7 @@ export async function enlargeText(page: Page, windowWidth: number) {
     };
 
     const style = document.head.appendChild(document.createElement('style'));
-    let count = 0;
+    const inserted: string[] = [];
     const enlarge = () => {
       const texts = [...document.querySelectorAll<HTMLElement>('[dir]:not([data-large])')];
       const rules = texts.map((text) => {
@@ -30,8 +30,12 @@ export async function enlargeText(page: Page, windowWidth: number) {
         return `{ font-size: ${scaled(fontSize)}; line-height: ${scaled(lineHeight)} }`;
       });
       texts.forEach((text, index) => {
-        text.dataset.large = String(++count);
-        style.sheet!.insertRule(`[data-large="${count}"] ${rules[index]}`);
+        const rule = rules[index];
+        if (!inserted.includes(rule)) {
+          style.sheet!.insertRule(`[data-large="${inserted.length}"] ${rule}`);
+          inserted.push(rule);
+        }
+        text.dataset.large = String(inserted.indexOf(rule));
       });
     };
     const observer = new MutationObserver(enlarge);
