@@ -3,7 +3,8 @@ import { WORKERS } from './test/workers.ts';
 
 export default defineConfig({
   test: {
-    maxWorkers: WORKERS,
+    // The extra one works while the others wait for mail or the database.
+    maxWorkers: WORKERS + 1,
     // A worker loads the backend and the shared code once, and each file starts its own server.
     isolate: false,
     restoreMocks: true,
