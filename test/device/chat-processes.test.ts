@@ -66,8 +66,10 @@ test('killing either process loses and doubles nothing, and leaves nobody online
       await phones[number % 2].account.chat.send(threadId, { body });
     }
     await killed;
+    await expect.poll(phone.account.socket.connected.getState).toBe(false);
     // As a load balancer would.
     Object.assign(phone.network, { url: survivor.url });
+    await inChat(phone);
     for (const each of phones) await expect.poll(async () => (await each.unsent()).total).toBe(0);
   }
 
