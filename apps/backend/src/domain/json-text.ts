@@ -25,3 +25,8 @@ export function jsonText<T>(
   });
   return new JsonText(parts);
 }
+
+/** An array, from runs of items that are JSON already and have commas between them. */
+export function jsonArray<T>(runs: readonly string[]): JsonText<T[]> {
+  return new JsonText(['[', ...runs.flatMap((run) => [',', run]).slice(1), ']']);
+}

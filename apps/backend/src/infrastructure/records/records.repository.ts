@@ -15,7 +15,7 @@ import {
 } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
 import type { PatientScope } from '../../domain/access';
-import { jsonText, type JsonText } from '../../domain/json-text';
+import { jsonArray, jsonText, type JsonText } from '../../domain/json-text';
 import { CURSOR_SEPARATOR, readCursor, type PageQuery } from '../../domain/paging';
 import { instantText } from '../database/columns';
 import { Database, type Statement } from '../database/database';
@@ -51,23 +51,25 @@ const WINDOW = {
   text: `${ENTITIES} and sort_time >= $3 and sort_time < $4 order by sort_time, id`,
 };
 
-const NEWEST_FIRST = `
-  from records
-  where patient_id = $1::text::uuid and kind = $2 and sort_time >= $3 and sort_time < $4
-    and sort_time <= $5 and (sort_time < $5 or id <= $6) and starts_with(id, $7) is true
-  order by sort_time desc, id desc`;
+/** For a whole page in one text, PostgreSQL and V8 would each map and unmap memory every time. */
+const ITEMS_PER_ROW = 50;
 
-// The cursor names the first record of the next page, which only a full page looks for.
+// The cursor names the first record of the next page.
 const PAGE = {
   name: 'record_page',
   text: `
     select
-      string_agg(${resourceJson('$1::text', '$9')}, ',') as items,
-      case when count(*) = $8 then (
-        select ${instantText('sort_time')} || '${CURSOR_SEPARATOR}' || id
-        from (select sort_time, id ${NEWEST_FIRST} offset $8 limit 1) following
-      ) end as next
-    from (select id, updated_at, sort_time, status, data ${NEWEST_FIRST} limit $8) page`,
+      string_agg(${resourceJson('$1::text', '$9')}, ',' order by place) filter (where place <= $8) as items,
+      min(${instantText('sort_time')} || '${CURSOR_SEPARATOR}' || id) filter (where place > $8) as next
+    from (
+      select *, row_number() over () as place from (
+        select id, updated_at, sort_time, status, data from records
+        where patient_id = $1::text::uuid and kind = $2 and sort_time >= $3 and sort_time < $4
+          and sort_time <= $5 and (sort_time < $5 or id <= $6) and starts_with(id, $7) is true
+        order by sort_time desc, id desc limit $8::int + 1
+      ) page
+    ) numbered
+    group by place / ${ITEMS_PER_ROW} order by place / ${ITEMS_PER_ROW}`,
 };
 
 // The head and the records come from one snapshot, so the cursor never passes an unseen change.
@@ -115,7 +117,7 @@ export class RecordsRepository {
     query: ResourceQuery,
     now: number,
   ): Promise<JsonText<Page<Resource<K>>>> {
-    const [page] = await this.database.query<{ items: string | null; next: string | null }>(PAGE, [
+    const rows = await this.database.query<{ items: string | null; next: string | null }>(PAGE, [
       scope.patientId,
       kind,
       query.from ?? '-infinity',
@@ -125,7 +127,8 @@ export class RecordsRepository {
       query.limit,
       toInstant(now - MISSED_AFTER_MS),
     ]);
-    return jsonText`{"items":[${page?.items ?? ''}],"next":${JSON.stringify(page?.next)}}`;
+    const items = jsonArray(rows.flatMap((row) => row.items ?? []));
+    return jsonText`{"items":${items},"next":${JSON.stringify(rows.at(-1)?.next ?? null)}}`;
   }
 
   /** Also notes that the patient synced. */
