@@ -18,4 +18,4 @@ VOLUME /var/lib/glomera
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then((reply) => process.exit(reply.ok ? 0 : 1))"]
 # The flags of `npm start`, without npm between the signal and the server.
-CMD ["node", "--max-semi-space-size=4", "--heap-growing-percent=80", "apps/backend/dist/main.js"]
+CMD ["node", "--max-semi-space-size=8", "--heap-growing-percent=80", "apps/backend/dist/main.js"]
