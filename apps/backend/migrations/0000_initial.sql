@@ -197,7 +197,6 @@ ALTER TABLE "assessments" ADD CONSTRAINT "assessments_link_id_doctor_links_id_fk
 ALTER TABLE "reviewed_flags" ADD CONSTRAINT "reviewed_flags_link_id_assessments_link_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."assessments"("link_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tacrolimus_targets" ADD CONSTRAINT "tacrolimus_targets_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_heads" ADD CONSTRAINT "record_heads_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "records" ADD CONSTRAINT "records_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_patient" ON "audit_entries" USING btree ("patient_id","read_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_listed" ON "audit_entries" USING btree ("doctor_id","read_at","patient_id") WHERE area = 'list';--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint

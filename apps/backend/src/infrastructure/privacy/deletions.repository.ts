@@ -8,6 +8,7 @@ import { Database } from '../database/database';
 import { LinksRepository, type LinkChange } from '../links/links.repository';
 import { doctorLinks } from '../links/links.schema';
 import { assessments } from '../patients/patients.schema';
+import { records } from '../records/records.schema';
 
 /** Takes over a purged doctor's threads, so that their patients keep what they wrote and sent. */
 const NOBODY = {
@@ -47,7 +48,7 @@ export class DeletionsRepository {
       .where(and(isNotNull(users.deletedAt), ne(users.id, NOBODY.id)));
   }
 
-  /** Every row of the user's cascades from theirs. */
+  /** Every row of the user's, but for their records, cascades from theirs. */
   purge(userId: string): Promise<void> {
     return this.database.transaction(async ({ orm }) => {
       const hasThread = inArray(doctorLinks.id, orm.select({ id: threads.id }).from(threads));
@@ -60,6 +61,8 @@ export class DeletionsRepository {
         await orm.update(doctorLinks).set({ doctorId: NOBODY.id }).where(theirThreads);
       }
       await orm.delete(users).where(eq(users.id, userId));
+      // Last, because deleting the user waits for writes under way and refuses later ones.
+      await orm.delete(records).where(eq(records.patientId, userId));
     });
   }
 }

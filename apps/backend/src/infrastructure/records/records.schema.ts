@@ -1,5 +1,5 @@
 import type { HeldRecord, RecordData, RecordKind } from '@glomera/shared';
-import { bigint, index, integer, json, pgTable, primaryKey } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, json, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { userReference } from '../accounts/accounts.schema';
 import { identifier, instant } from '../database/columns';
 
@@ -7,7 +7,11 @@ import { identifier, instant } from '../database/columns';
 export const records = pgTable(
   'records',
   {
-    patientId: userReference().notNull(),
+    /**
+     * No foreign key, whose check on each row is a sixth of a large write. A row is written only
+     * under the lock on its patient's head, and the purge deletes the rows once the head is gone.
+     */
+    patientId: uuid().notNull(),
     /** The place of its last change among the patient's changes. */
     seq: bigint({ mode: 'number' }).notNull(),
     updatedAt: instant().notNull(),
