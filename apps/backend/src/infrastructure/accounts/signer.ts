@@ -20,7 +20,11 @@ interface Claims {
   sid: string;
   role: Role;
   gen: number;
+  iat: number;
+  exp: number;
 }
+
+const MOST_TOKENS_REMEMBERED = 5000;
 
 function deriveKey(secret: string, purpose: string): KeyObject {
   return createSecretKey(createHmac('sha256', secret).update(purpose).digest());
@@ -31,6 +35,8 @@ function deriveKey(secret: string, purpose: string): KeyObject {
 export class Signer {
   private readonly jwt: JwtService;
   private readonly digestKey: KeyObject;
+  /** A token comes with every request, and its signature needs checking only once. */
+  private readonly verified = new Map<string, Claims>();
 
   constructor(
     @Inject(SETTINGS) { secret }: Settings,
@@ -46,21 +52,18 @@ export class Signer {
   }
 
   accessToken({ userId, sessionId, role }: Caller, generation: number): string {
-    const claims: Claims = { sub: userId, sid: sessionId, role, gen: generation };
     const iat = this.seconds();
-    return this.jwt.sign({ ...claims, iat, exp: iat + ACCESS_TOKEN_MS / SECOND_MS });
+    const exp = iat + ACCESS_TOKEN_MS / SECOND_MS;
+    const claims: Claims = { sub: userId, sid: sessionId, role, gen: generation, iat, exp };
+    return this.jwt.sign(claims);
   }
 
   readAccessToken(token: string): { caller: Caller; generation: number } | undefined {
-    try {
-      const { sub, sid, role, gen } = this.jwt.verify<Claims>(token, {
-        algorithms: ['HS256'],
-        clockTimestamp: this.seconds(),
-      });
-      return { caller: { userId: sub, sessionId: sid, role }, generation: gen };
-    } catch {
-      return undefined;
-    }
+    const claims = this.verified.get(token) ?? this.verifySignature(token);
+    const isLive = claims && this.seconds() < claims.exp;
+    if (!isLive) return undefined;
+    const { sub, sid, role, gen } = claims;
+    return { caller: { userId: sub, sessionId: sid, role }, generation: gen };
   }
 
   firstRefreshToken(): RefreshToken {
@@ -76,6 +79,20 @@ export class Signer {
   readRefreshToken(text: string): RefreshToken {
     const [family = ''] = text.split('.');
     return { text, family, familyHash: hash('sha256', family), hash: hash('sha256', text) };
+  }
+
+  private verifySignature(token: string): Claims | undefined {
+    try {
+      const claims = this.jwt.verify<Claims>(token, {
+        algorithms: ['HS256'],
+        ignoreExpiration: true,
+      });
+      if (this.verified.size >= MOST_TOKENS_REMEMBERED) this.verified.clear();
+      this.verified.set(token, claims);
+      return claims;
+    } catch {
+      return undefined;
+    }
   }
 
   private seconds(): number {
