@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { authRoutes, inviteRoutes, linkRoutes, syncRoutes } from '@glomera/shared';
 import { expect, it } from 'vitest';
+import { Database } from '../src/infrastructure/database/database';
 import { egfrRecord, refusal, useApi } from './harness';
 import { changesOf, say } from './harness/chat';
 
@@ -14,8 +15,9 @@ it('after a restore, phones that are ahead of the backup miss no new change', as
   const { changeId } = await say(doctor, linkId, 'Lost with the disk');
 
   // The backup was taken before the first record and the first message.
-  await api.sql('delete from records; update record_heads set seq = 0; delete from threads');
-  await api.sql(await readFile(new URL('../after-restore.sql', import.meta.url), 'utf8'));
+  const { pool } = api.get(Database);
+  await pool.query('delete from records; update record_heads set seq = 0; delete from threads');
+  await pool.query(await readFile(new URL('../after-restore.sql', import.meta.url), 'utf8'));
 
   const renewal = patient.call(authRoutes.refresh, { body: patient.tokens });
   expect(await refusal(renewal)).toBe('session_expired');
