@@ -15,6 +15,10 @@ export const auditEntries = pgTable(
     area: text().$type<AuditArea>().notNull(),
     readAt: instant().notNull(),
   },
-  (table) => [index('audit_entries_patient').on(table.patientId, table.readAt),
- index('audit_entries_listed').on(table.doctorId, table.readAt, table.patientId).where(sql`area = 'list'`)],
+  (table) => [
+    index('audit_entries_patient').on(table.patientId, table.readAt),
+    index('audit_entries_listed')
+      .on(table.doctorId, table.readAt, table.patientId)
+      .where(sql`area = 'list'`),
+  ],
 );

@@ -26,10 +26,8 @@ export function supplyFormSchema(inPieces: boolean): z.ZodType<CountedSupply, Su
   const perPiece: z.ZodType<number | null, string> = inPieces
     ? typedAmount.pipe(doseAmountSchema.max(MOST_IN_A_PIECE))
     : z.string().transform(() => null);
-  return z
-    .object({ count, perPiece })
-    .transform((typed) => ({
-      amount: typed.count * (typed.perPiece ?? 1),
-      perPiece: typed.perPiece,
-    }));
+  return z.object({ count, perPiece }).transform((typed) => ({
+    amount: typed.count * (typed.perPiece ?? 1),
+    perPiece: typed.perPiece,
+  }));
 }
