@@ -1,5 +1,5 @@
 import '../global.css';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, notifyManager, onlineManager } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
@@ -12,6 +12,8 @@ import { useAppFonts } from './ui/theme/use-app-fonts';
 const routes = require.context('../app');
 
 void preventAutoHideAsync();
+// By default a timer tells the screens, and a tap on Take would then miss its frame.
+notifyManager.setScheduler(queueMicrotask);
 
 interface Props {
   ports: Ports;

@@ -1,7 +1,8 @@
 import { wellbeingLevelSchema, type WellbeingLevel } from '@glomera/shared';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { cx } from '../../ui/cx';
 import { Icon } from '../../ui/icon';
 import { Press } from '../../ui/press';
@@ -20,45 +21,62 @@ const SMALLER = { fontSize: 12, letterSpacing: -0.3 };
 
 export function LevelButtons({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const narrow = useCramped();
   const stacked = useCramped(315);
+  const onChoose = useLatestCallback(onChange);
   return (
     <View
       role="radiogroup"
       aria-label={t('wellbeing.question')}
       className={stacked ? undefined : cx('flex-row', narrow ? '-mx-2.5' : '-mx-1.5')}
     >
-      {wellbeingLevelSchema.options.map((level) => {
-        const { text, fill } = tones[LEVELS[level].tone];
-        const chosen = level === value;
-        const color = chosen ? text : 'muted';
-        return (
-          <Press
-            key={level}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(level)}
-            className={cx(
-              'min-h-12 min-w-12 items-center py-2',
-              stacked ? 'flex-row gap-3 px-3' : 'grow gap-1',
-            )}
-          >
-            {chosen && (
-              <View
-                className="absolute inset-0 rounded-control border-2"
-                style={{ borderColor: colors[text], backgroundColor: colors[fill] }}
-              />
-            )}
-            <View>
-              <Icon icon={LEVELS[level].icon} size={28} color={color} />
-            </View>
-            <Text variant="caption" color={color} style={narrow && !stacked && SMALLER}>
-              {t(`wellbeing.level.${level}`)}
-            </Text>
-          </Press>
-        );
-      })}
+      {wellbeingLevelSchema.options.map((level) => (
+        <LevelButton
+          key={level}
+          chosen={level === value}
+          {...{ level, narrow, stacked, onChoose }}
+        />
+      ))}
     </View>
   );
 }
+
+interface LevelButtonProps {
+  level: WellbeingLevel;
+  chosen: boolean;
+  narrow: boolean;
+  stacked: boolean;
+  onChoose: Props['onChange'];
+}
+
+const LevelButton = memo(function LevelButton(props: LevelButtonProps): ReactNode {
+  const { level, chosen, narrow, stacked, onChoose } = props;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { text, fill } = tones[LEVELS[level].tone];
+  const color = chosen ? text : 'muted';
+  return (
+    <Press
+      role="radio"
+      aria-checked={chosen}
+      onPress={() => onChoose(level)}
+      className={cx(
+        'min-h-12 min-w-12 items-center py-2',
+        stacked ? 'flex-row gap-3 px-3' : 'grow gap-1',
+      )}
+    >
+      {chosen && (
+        <View
+          className="absolute inset-0 rounded-control border-2"
+          style={{ borderColor: colors[text], backgroundColor: colors[fill] }}
+        />
+      )}
+      <View>
+        <Icon icon={LEVELS[level].icon} size={28} color={color} />
+      </View>
+      <Text variant="caption" color={color} style={narrow && !stacked && SMALLER}>
+        {t(`wellbeing.level.${level}`)}
+      </Text>
+    </Press>
+  );
+});
