@@ -100,14 +100,15 @@ test('both take the report, the patient sees who did, and exports everything', a
   const { patient, doctor } = await clinic.linkedPair();
   const [page, doctors] = await Promise.all([clinic.phoneOf(patient), clinic.phoneOf(doctor)]);
 
-  await page.context().setOffline(true);
+  let syncFails = true;
+  await page.route('**/sync', (route) => (syncFails ? route.abort() : route.fallback()));
   await choice(page, 'Good').click();
   await openInProfile(page, 'Visit report');
   await choice(page, '30 days').click();
   await choice(page, 'Русский').click();
   await button(page, 'Get the PDF').click();
   await expect(text(page, /The server cannot be reached/)).toBeVisible();
-  await page.context().setOffline(false);
+  syncFails = false;
   const report = await download(page, 'Get the PDF');
   expect(report.name).toBe('glomera-report-2027-03-01.pdf');
   expect(await pdfPages(report.bytes)).toEqual([expect.stringContaining('отмечено 1 из 30 дней')]);

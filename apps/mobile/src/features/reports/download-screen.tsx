@@ -3,8 +3,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnreachableError } from '../../api/http-client';
 import { useAccount, useUser } from '../../session/app-context';
 import { useUnsentCount } from '../../session/use-local-query';
+import { countUnsent } from '../../storage/unsent-count';
 import { Button } from '../../ui/button';
 import { useToday } from '../../ui/clock';
 import { Footnote } from '../../ui/notice';
@@ -25,7 +27,7 @@ interface Props<R extends Route> {
 export function DownloadScreen<R extends Route>(props: Props<R>): ReactNode {
   const { file, route, input, children } = props;
   const { t } = useTranslation();
-  const { files, sync } = useAccount();
+  const { files, sync, vault } = useAccount();
   const { role } = useUser();
   const today = useToday();
   const count = useUnsentCount().data?.total ?? 0;
@@ -35,8 +37,9 @@ export function DownloadScreen<R extends Route>(props: Props<R>): ReactNode {
   async function download(): Promise<void> {
     const extension = EXTENSIONS[file];
     setBusy(true);
-    // What was entered a moment ago belongs in the file too.
-    if (count > 0) await sync.run();
+    // A file without what was entered a moment ago would pass for a complete one.
+    const { total } = await countUnsent(vault);
+    if (total > 0 && !(await sync.run())) throw new UnreachableError();
     await files.shareDownload(route, input, {
       name: `glomera-${file}-${today}.${extension}`,
       mime: `application/${extension}`,
