@@ -67,6 +67,8 @@ tour('Chat and instructions', async ({ clinic, story, shoot, t }) => {
   await shoot(doctors, 'chat-doctor');
   await tab(doctors, t('account.tabs.patients')).click();
   await button(doctors, t('sync.refused', { count: 1 })).click();
+  // Until the sheet has loaded, the only such button is that of a toast.
+  await expect(dialog(doctors)).toContainText(t('errors.message_changed'));
   await button(dialog(doctors), t('chat.alert.open')).last().click();
   await button(doctors, t('common.retry')).click();
   await expect(row(patients, answer)).toBeHidden();
