@@ -7,6 +7,7 @@ export default defineConfig({
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
+  retries: process.env.CI ? 1 : 0,
   workers: WORKERS,
   timeout: 300_000,
   expect: { timeout: 30_000 },
