@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { cx } from './cx';
 import { Icon, type Glyph } from './icon';
@@ -14,7 +14,8 @@ interface BadgeProps {
 }
 
 /** A state in a word or a short phrase. It is as wide as its text. */
-export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge(props: BadgeProps): ReactNode {
+  const { label, tone = 'neutral', icon, className } = props;
   const { text, fill } = tones[tone];
   return (
     <View className={cx('max-w-full flex-row', className)}>
@@ -29,7 +30,7 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps):
       </View>
     </View>
   );
-}
+});
 
 interface CountProps {
   count: number;

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors } from './theme/theme';
 import type { ColorName } from './theme/tokens';
@@ -13,12 +13,13 @@ interface Props {
   color?: ColorName;
 }
 
-const RIGID = { flexShrink: 0 };
+const NO_SHRINK_STYLE = { flexShrink: 0 };
 
 /** Decoration only: the text or control beside it carries the meaning. */
-export function Icon({ icon: Shape, size = 20, color = 'ink' }: Props): ReactNode {
-  return <Shape aria-hidden size={size} color={useColors()[color]} style={RIGID} />;
-}
+export const Icon = memo(function Icon(props: Props): ReactNode {
+  const { icon: SvgIcon, size = 20, color = 'ink' } = props;
+  return <SvgIcon aria-hidden size={size} color={useColors()[color]} style={NO_SHRINK_STYLE} />;
+});
 
 export function IconTile({ icon, tone = 'brand' }: { icon: Glyph; tone?: Tone }): ReactNode {
   return (

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dosesForHome, type DoseGroup } from '../../domain/doses/dose-groups';
+import { dosesForHome } from '../../domain/doses/dose-groups';
 import { useFormat } from '../../i18n/use-format';
 import { Card } from '../../ui/card';
 import { useClock, useNow, useToday } from '../../ui/clock';
@@ -71,7 +71,7 @@ function Doses({ doses }: { doses: DoseEvent[] }): ReactNode {
               <Divider />
             </Fragment>
           ))}
-          <NextLine next={next} />
+          <NextDoseLink dueAt={next?.at} doseCount={next?.doses.length} />
         </Card>
       )}
       {!missedLead && missedCard}
@@ -93,25 +93,33 @@ function MissedSummary({ count }: { count: number }): ReactNode {
   );
 }
 
-function NextLine({ next }: { next: DoseGroup | undefined }): ReactNode {
+interface NextDoseLinkProps {
+  /** Epoch milliseconds. Undefined if no later dose is scheduled. */
+  dueAt?: number;
+  doseCount?: number;
+}
+
+const NextDoseLink = memo(function NextDoseLink(props: NextDoseLinkProps): ReactNode {
+  const { dueAt, doseCount } = props;
   const { t } = useTranslation();
   const [format, whenText] = [useFormat(), useWhenText()];
   const [today, { timeZone }] = [useToday(), useClock()];
 
-  function describe({ at, doses }: DoseGroup): string {
-    const medications = t('doses.medications', { count: doses.length });
-    return localDay(at, timeZone) === today
-      ? t('doses.next', { time: format.time(at), medications })
-      : t('doses.nextOn', { when: whenText(at), medications });
+  function formatLabel(): string {
+    if (dueAt === undefined) return t('doses.today');
+    const medications = t('doses.medications', { count: doseCount });
+    return localDay(dueAt, timeZone) === today
+      ? t('doses.next', { time: format.time(dueAt), medications })
+      : t('doses.nextOn', { when: whenText(dueAt), medications });
   }
 
   return (
     <Press onPress={openToday} className="min-h-12 flex-row items-center gap-2 py-1">
       <Icon icon={Clock} color="muted" />
       <Text variant="detail" className="flex-1">
-        {next ? describe(next) : t('doses.today')}
+        {formatLabel()}
       </Text>
       <Icon icon={ChevronRight} color="muted" />
     </Press>
   );
-}
+});

@@ -1,5 +1,10 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { cx } from '../cx';
 import { Divider } from '../divider';
@@ -27,6 +32,27 @@ export function List<Item>(props: Props<Item>): ReactNode {
   const { data, renderItem, header, empty, joined, onEndReached, ...list } = props;
   // A list behind another screen may have no height, and would then page to its very end.
   const isOnTop = useIsOnTop();
+
+  // FlashList re-renders every cell when this function changes, but not when only `index` does.
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => {
+      if (!joined) return <View className="pb-2.5">{renderItem(item, index)}</View>;
+      return (
+        <View
+          className={cx(
+            'bg-card px-3.5',
+            index === 0 && 'rounded-t-card',
+            index === data.length - 1 && 'rounded-b-card',
+          )}
+        >
+          {index > 0 && <Divider />}
+          {renderItem(item, index)}
+        </View>
+      );
+    },
+    [data, joined, renderItem],
+  );
+
   return (
     <NeedsGutters value={false}>
       <FadeIn style={FILL}>
@@ -39,22 +65,7 @@ export function List<Item>(props: Props<Item>): ReactNode {
           onEndReached={isOnTop ? onEndReached : undefined}
           ListHeaderComponent={header ? <View className="gap-2.5 pb-2.5">{header}</View> : null}
           ListEmptyComponent={empty}
-          renderItem={({ item, index }) =>
-            joined ? (
-              <View
-                className={cx(
-                  'bg-card px-3.5',
-                  index === 0 && 'rounded-t-card',
-                  index === data.length - 1 && 'rounded-b-card',
-                )}
-              >
-                {index > 0 && <Divider />}
-                {renderItem(item, index)}
-              </View>
-            ) : (
-              <View className="pb-2.5">{renderItem(item, index)}</View>
-            )
-          }
+          renderItem={renderCell}
           {...list}
         />
       </FadeIn>

@@ -1,7 +1,8 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { use, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { CountBadge } from '../badge';
 import { cx } from '../cx';
 import { Icon, type Glyph } from '../icon';
@@ -23,12 +24,12 @@ export function TabBar(props: BottomTabBarProps & { tabs: Tab[] }): ReactNode {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const current = state.routes[state.index]?.name;
 
-  function open(name: string): void {
+  const selectTab = useLatestCallback((name: string): void => {
     const target = state.routes.find((route) => route.name === name)?.key;
     // A stack hears this and returns to its first screen when its own tab is pressed again.
     const event = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     if (name !== current && !event.defaultPrevented) navigation.navigate(name);
-  }
+  });
 
   return (
     <View
@@ -38,28 +39,27 @@ export function TabBar(props: BottomTabBarProps & { tabs: Tab[] }): ReactNode {
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
       {tabs.map((tab) => (
-        <TabButton key={tab.name} tab={tab} selected={tab.name === current} onOpen={open} />
+        <TabButton key={tab.name} {...tab} selected={tab.name === current} onSelect={selectTab} />
       ))}
     </View>
   );
 }
 
-interface TabButtonProps {
-  tab: Tab;
+interface TabButtonProps extends Tab {
   selected: boolean;
-  onOpen: (name: string) => void;
+  onSelect: (name: string) => void;
 }
 
-function TabButton({ tab, selected, onOpen }: TabButtonProps): ReactNode {
+const TabButton = memo(function TabButton(props: TabButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { name, label, icon, badge = 0 } = tab;
+  const { name, label, icon, badge = 0, selected, onSelect } = props;
   const color = selected ? 'onHeader' : 'tabIdle';
   return (
     <Press
       role="tab"
       aria-selected={selected}
       aria-label={badge > 0 ? t('common.withNew', { label, count: badge }) : label}
-      onPress={() => onOpen(name)}
+      onPress={() => onSelect(name)}
       className={cx(
         'min-h-12 min-w-12 items-center gap-0.5 pt-2',
         useCramped() ? 'grow' : 'flex-1',
@@ -85,4 +85,4 @@ function TabButton({ tab, selected, onOpen }: TabButtonProps): ReactNode {
       </Text>
     </Press>
   );
-}
+});
