@@ -24,7 +24,11 @@ export function accountsContract(server: Subject) {
     const device = server.deviceOf({ user, tokens: renewed });
     const changes = heard(socket, 'profile.changed');
     await device.call(profileRoutes.update, { body: { locale: 'ru' } });
-    expect(await device.call(profileRoutes.read)).toEqual({ ...user, locale: 'ru' });
+    expect(await device.call(profileRoutes.read)).toEqual({
+      ...user,
+      locale: 'ru',
+      fieldUpdatedAt: { locale: expect.any(String) },
+    });
     await expect.poll(changes).toEqual([{ userId: user.id }]);
 
     await device.call(authRoutes.signOut);

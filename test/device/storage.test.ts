@@ -87,6 +87,16 @@ describe('migrations', () => {
     expect(await records.isUnsent('egfr', result.id)).toBe(true);
   });
 
+  test('upgrade a database of schema version 1 with its records and outbox', async () => {
+    ({ ports, sqlite } = await createNodePhone({ server: null, clock: systemClock }));
+    await open(MIGRATIONS.slice(0, 1));
+    await save(result);
+    await open();
+    expect(await records.get('egfr', result.id)).toMatchObject(result.data);
+    expect(await records.isUnsent('egfr', result.id)).toBe(true);
+    expect(sqlite.exec('SELECT count(*) FROM resend_queue')[0].values).toEqual([[0]]);
+  });
+
   test('that fail halfway leave no trace, so that the next start can run them', async () => {
     await expect(open([...MIGRATIONS, `${addTable}; DROP TABLE missing`])).rejects.toThrow();
     await open([...MIGRATIONS, addTable]);

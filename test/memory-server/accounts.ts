@@ -4,6 +4,7 @@ import {
   ApiError,
   authRoutes,
   profileRoutes,
+  resolveProfileUpdate,
   type RouteRequest,
   type SignedIn,
   type Tokens,
@@ -82,7 +83,8 @@ export function serveAccounts(world: World): void {
 
   routes.on(profileRoutes.read, (_, { userId }) => world.user(userId));
   routes.on(profileRoutes.update, ({ body }, { userId }) => {
-    users.set(userId, { ...world.user(userId), ...body });
+    const stored = world.user(userId);
+    users.set(userId, { ...stored, ...resolveProfileUpdate(stored, body, world.clock.now()) });
     sockets.emit([userId, ...world.peerIds(userId)], 'profile.changed', { userId });
     return world.user(userId);
   });

@@ -133,9 +133,11 @@ describe('the profile', () => {
     const sockets = [await patient.socket(), await doctor.socket()];
     const patch = { birthDate: '1975-02-28', sex: 'female', allergies: 'Пенициллин' } as const;
     const body = { ...patch, role: 'doctor', email: 'other@example.test', passwordHash: '' };
+    const now = api.clock.instant();
     expect(await patient.call(profileRoutes.update, { body })).toEqual({
       ...patient.user,
       ...patch,
+      fieldUpdatedAt: { birthDate: now, sex: now, allergies: now },
     });
     expect(await patient.call(profileRoutes.update, { body: {} })).toMatchObject(patch);
     expect((await patient.anotherDevice()).user).toMatchObject(patch);

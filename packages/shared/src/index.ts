@@ -65,6 +65,7 @@ export * from './records/lab-day';
 export * from './records/lab-result';
 export * from './records/medication';
 export * from './records/merge';
+export * from './records/resolve-profile-update';
 export * from './records/resolve-write';
 export * from './records/sync-record';
 export * from './records/vital';

@@ -1,4 +1,5 @@
 export { ApiClient } from '@glomera/dev/server/api-client';
+export * from './backup';
 export * from './chat';
 export { refusal } from './refusal';
 export * from './sample-files';

@@ -41,4 +41,5 @@ export const MIGRATIONS: readonly string[] = [
   );
   INSERT INTO sqlite_sequence VALUES ('outbox', 0);
   `,
+  'CREATE TABLE resend_queue (position INTEGER PRIMARY KEY, key TEXT NOT NULL UNIQUE)',
 ];

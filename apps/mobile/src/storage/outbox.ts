@@ -5,7 +5,7 @@ import type { SealedRow, Transaction, Vault } from './vault';
 
 export const OUTBOX_TOPIC = 'outbox';
 
-interface QueuedChange<Payload> {
+export interface QueuedChange<Payload> {
   /** A later change with the same key replaces this one, and goes to the back. */
   key: string;
   payload: Payload;
@@ -50,6 +50,19 @@ export class Outbox<Payload> {
     await insertRows(transaction, 'REPLACE INTO outbox (lane, key, by_user, sealed)', rows);
     transaction.touch(OUTBOX_TOPIC);
     transaction.touch(this.queuedTopic);
+  }
+
+  /** Like `queue`, but skips each change whose key already has an entry. */
+  async queueIfAbsent(transaction: Transaction, changes: QueuedChange<Payload>[]): Promise<void> {
+    if (changes.length === 0) return;
+    const queued = await this.find(
+      transaction,
+      changes.map(({ key }) => key),
+    );
+    await this.queue(
+      transaction,
+      changes.filter(({ key }) => !queued.has(key)),
+    );
   }
 
   /**

@@ -1,20 +1,41 @@
-import { profileRoutes, type ProfilePatch, type User } from '@glomera/shared';
+import {
+  PROFILE_FIELDS,
+  profileRoutes,
+  type ProfilePatch,
+  type ProfileUpdate,
+  type User,
+} from '@glomera/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { Outbox, type OutboxEntry } from './outbox';
+import { Outbox, type QueuedChange } from './outbox';
 import { Setting } from './setting';
 import type { Transaction, Vault } from './vault';
 
 export const storedUser = new Setting<User | null>('user', null);
 
-export function patchOf(entries: OutboxEntry<ProfilePatch>[]): ProfilePatch {
-  return Object.fromEntries(entries.flatMap(({ payload }) => Object.entries(payload)));
+export function combineUpdates(changes: QueuedChange<ProfileUpdate>[]): ProfileUpdate {
+  let combined: ProfileUpdate = {};
+  for (const { payload } of changes) {
+    const fieldUpdatedAt = { ...combined.fieldUpdatedAt, ...payload.fieldUpdatedAt };
+    combined = { ...combined, ...payload, fieldUpdatedAt };
+  }
+  return combined;
+}
+
+/** The fields whose timestamp went backward on the server, which a restore from a backup causes. */
+function findRevertedFields(local: User, fromServer: User): QueuedChange<ProfileUpdate>[] {
+  return PROFILE_FIELDS.flatMap((field) => {
+    const updatedAt = local.fieldUpdatedAt?.[field] ?? '';
+    if (updatedAt <= (fromServer.fieldUpdatedAt?.[field] ?? '')) return [];
+    const payload = { [field]: local[field], fieldUpdatedAt: { [field]: updatedAt } };
+    return { key: field, payload, byUser: false };
+  });
 }
 
 /** The signed-in user. Changes apply at once, and only the fields changed are sent. */
 export class ProfileStore {
   readonly user: StoreApi<User>;
   /** An entry for each field, so that a refused one holds up no other. */
-  readonly outbox: Outbox<ProfilePatch>;
+  readonly outbox: Outbox<ProfileUpdate>;
 
   constructor(
     private readonly vault: Vault,
@@ -38,11 +59,12 @@ export class ProfileStore {
     });
   }
 
-  /** Takes the server's copy, under whatever this device has yet to send. */
+  /** Stores `fromServer`, except for fields that are unsent or that have to be resent. */
   adopt(fromServer: User): Promise<void> {
-    return this.change(async (transaction) => {
-      const unsent = await this.outbox.under(transaction, '');
-      return { ...fromServer, ...patchOf(unsent) };
+    return this.change(async (transaction, local) => {
+      await this.outbox.queueIfAbsent(transaction, findRevertedFields(local, fromServer));
+      const unsent = combineUpdates(await this.outbox.under(transaction, ''));
+      return { ...fromServer, ...unsent, fieldUpdatedAt: fromServer.fieldUpdatedAt };
     });
   }
 

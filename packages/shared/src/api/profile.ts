@@ -33,15 +33,27 @@ export const profileSchema = z.object({
   emailAlerts: z.boolean(),
 });
 
+const fieldTimestampsSchema = z.partialRecord(profileSchema.keyof(), instantSchema);
+
 export const userSchema = profileSchema.extend({
   id: idSchema,
   email: z.email(),
   role: roleSchema,
   createdAt: instantSchema,
+  /** When each field was last written. A field that was not written since sign-up is absent. */
+  fieldUpdatedAt: fieldTimestampsSchema.optional(),
 });
+
+const profileUpdateSchema = profileSchema.partial().extend({
+  /** A field that has a timestamp here is stored only if the stored timestamp is earlier. */
+  fieldUpdatedAt: fieldTimestampsSchema.optional(),
+});
+
+export const PROFILE_FIELDS = profileSchema.keyof().options;
 
 export type User = z.infer<typeof userSchema>;
 export type ProfilePatch = Partial<z.infer<typeof profileSchema>>;
+export type ProfileUpdate = z.infer<typeof profileUpdateSchema>;
 
 export const profileRoutes = {
   read: { method: 'GET', path: '/me', summary: 'Read your profile', reply: userSchema },
@@ -49,7 +61,7 @@ export const profileRoutes = {
     method: 'PATCH',
     path: '/me',
     summary: 'Change some fields of your profile',
-    body: profileSchema.partial(),
+    body: profileUpdateSchema,
     reply: userSchema,
   },
 } satisfies Record<string, Route>;

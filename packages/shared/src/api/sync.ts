@@ -6,6 +6,9 @@ import { failureSchema } from './errors';
 import { userSchema } from './profile';
 import type { Route } from './route';
 
+/** When `head` rises by this much between two pulls, the server was restored from a backup. */
+export const RESTORE_HEAD_JUMP = 1_000_000;
+
 const writeResultSchema = z.discriminatedUnion('outcome', [
   z.object({ outcome: z.literal('saved') }),
   z.object({ outcome: z.enum(['adjusted', 'superseded']), record: syncRecordSchema }),

@@ -30,7 +30,7 @@ export class Passwords {
 
   /** Devices that signed in with the old password must sign in again, but keep their data. */
   async replace(userId: string, password: string, keptSessionId?: string): Promise<void> {
-    await this.users.update(userId, { passwordHash: await this.hash(password) });
+    await this.users.setPasswordHash(userId, await this.hash(password));
     await this.sessions.lock({ userId, except: keptSessionId });
   }
 }

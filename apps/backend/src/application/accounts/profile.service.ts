@@ -1,6 +1,7 @@
-import { ApiError, type ProfilePatch, type User } from '@glomera/shared';
+import { ApiError, resolveProfileUpdate, type ProfileUpdate, type User } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../../domain/access';
+import { Clock } from '../../domain/clock';
 import { UsersRepository } from '../../infrastructure/accounts/users.repository';
 import { LinksRepository } from '../../infrastructure/links/links.repository';
 import { Realtime } from '../realtime/realtime';
@@ -11,6 +12,7 @@ export class ProfileService {
     private readonly users: UsersRepository,
     private readonly links: LinksRepository,
     private readonly realtime: Realtime,
+    private readonly clock: Clock,
   ) {}
 
   async read({ userId }: Caller): Promise<User> {
@@ -19,8 +21,10 @@ export class ProfileService {
     return user;
   }
 
-  async update({ userId }: Caller, patch: ProfilePatch): Promise<User> {
-    const user = await this.users.update(userId, patch);
+  async update({ userId }: Caller, update: ProfileUpdate): Promise<User> {
+    const user = await this.users.updateProfile(userId, (stored) =>
+      resolveProfileUpdate(stored, update, this.clock.now()),
+    );
     if (!user) throw new ApiError('unauthenticated');
     const peerIds = await this.links.activePeerIds(userId);
     await this.realtime.publish([userId, ...peerIds], 'profile.changed', { userId });

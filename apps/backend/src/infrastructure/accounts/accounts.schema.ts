@@ -1,4 +1,4 @@
-import type { CreatinineUnit, Locale, Organ, Role, Sex } from '@glomera/shared';
+import type { CreatinineUnit, Locale, Organ, Role, Sex, User } from '@glomera/shared';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -33,6 +33,7 @@ export const users = pgTable(
     allergies: text(),
     clinicPhone: text(),
     emailAlerts: boolean().notNull().default(true),
+    fieldUpdatedAt: jsonb().$type<User['fieldUpdatedAt']>().notNull().default({}),
     createdAt: instant().notNull(),
     /** Set from the request for deletion until the purge. The address is free meanwhile. */
     deletedAt: instant(),

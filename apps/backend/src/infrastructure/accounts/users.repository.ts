@@ -1,4 +1,4 @@
-import type { Instant, ProfilePatch, User } from '@glomera/shared';
+import type { Instant, ProfileUpdate, User } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { USUAL_CREATININE_UNIT, type PendingSignUp } from '../../domain/accounts/sign-up';
@@ -56,16 +56,28 @@ export class UsersRepository {
     });
   }
 
-  async update(
-    id: string,
-    patch: ProfilePatch | Pick<Account, 'passwordHash'>,
-  ): Promise<User | undefined> {
-    if (Object.keys(patch).length === 0) return this.find(id);
-    const [user] = await this.database.orm
+  async setPasswordHash(id: string, passwordHash: string): Promise<void> {
+    await this.database.orm
       .update(users)
-      .set(patch)
-      .where(and(eq(users.id, id), isLive))
-      .returning(userColumns);
-    return user;
+      .set({ passwordHash })
+      .where(and(eq(users.id, id), isLive));
+  }
+
+  /** Stores what `resolveUpdate` returns for the stored user, under a lock on the row. */
+  updateProfile(
+    id: string,
+    resolveUpdate: (stored: User) => ProfileUpdate,
+  ): Promise<User | undefined> {
+    const isUser = and(eq(users.id, id), isLive);
+    return this.database.transaction(async ({ orm }) => {
+      const [stored] = await orm.select(userColumns).from(users).where(isUser).for('no key update');
+      if (!stored) return undefined;
+      const [user] = await orm
+        .update(users)
+        .set(resolveUpdate(stored))
+        .where(isUser)
+        .returning(userColumns);
+      return user;
+    });
   }
 }

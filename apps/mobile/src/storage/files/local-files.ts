@@ -14,6 +14,24 @@ export function isDraft(file: LocalFile): boolean {
   return !file.labId && !file.threadId;
 }
 
+function createFileOutbox(vault: Vault): Outbox<LocalFile> {
+  return new Outbox(vault, 'files');
+}
+
+/** Queues those of `ids` that are on this device. A file that the server has is not transferred. */
+export async function requeueFiles(
+  vault: Vault,
+  transaction: Transaction,
+  ids: string[],
+): Promise<void> {
+  const rows = await transaction.query<SealedRow>(`SELECT sealed FROM files WHERE id ${IN_LIST}`, [
+    JSON.stringify(ids),
+  ]);
+  const files = await vault.openAll<LocalFile>(rows);
+  const changes = files.map((file) => ({ key: file.id, payload: file, byUser: false }));
+  await createFileOutbox(vault).queueIfAbsent(transaction, changes);
+}
+
 /** The files on this device: sealed bytes on the shelf, and a sealed row that describes each. */
 export class LocalFiles {
   /** Those that the server has yet to confirm, by id. */
@@ -23,7 +41,7 @@ export class LocalFiles {
     private readonly vault: Vault,
     private readonly shelf: FileShelf,
   ) {
-    this.outbox = new Outbox(vault, 'files');
+    this.outbox = createFileOutbox(vault);
   }
 
   async add(file: LocalFile, bytes: Uint8Array): Promise<void> {

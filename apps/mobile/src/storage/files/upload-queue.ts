@@ -49,7 +49,8 @@ export class UploadQueue {
 
   /** On a new connection, files that the last one could not carry get another chance. */
   async resume(): Promise<void> {
-    const entries = await this.unsent();
+    const { vault, local } = this.parts;
+    const entries = await vault.read((sql) => local.outbox.under(sql, ''));
     await this.retry(entries.flatMap(({ key, refusal }) => (refusal === 'unavailable' ? key : [])));
     await this.task.run();
   }

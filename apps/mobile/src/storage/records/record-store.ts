@@ -15,6 +15,8 @@ export interface UnsentRecord {
   record: SyncRecord;
   /** The server's copy as last seen, to return to if the user gives the change up. */
   base: SyncRecord | null;
+  /** Set on a record that holds no edit, and is sent again because the server was restored. */
+  isResend?: true;
 }
 
 /** Reads and writes inside one transaction. */

@@ -1,7 +1,9 @@
 import {
   DAY_MS,
+  mergeRecords,
   RECORD_KINDS,
   recordKey,
+  RESTORE_HEAD_JUMP,
   syncRoutes,
   toInstant,
   type Instant,
@@ -12,6 +14,7 @@ import type { SealedRecord } from '../records/record-table';
 import { Setting } from '../setting';
 import type { Transaction } from '../vault';
 import type { SyncParts } from './push';
+import { fillResendQueue, findKeysToResend } from './resend-queue';
 
 const RECENT_MS = 31 * DAY_MS;
 
@@ -49,29 +52,37 @@ export async function pullPage(
     page.records.filter(({ kind }) => RECORD_KINDS.includes(kind)),
   );
   await vault.write(async (transaction) => {
-    if (sealed.length > 0) await merge(records, transaction, sealed);
+    if (head - state.head >= RESTORE_HEAD_JUMP) await fillResendQueue(transaction);
+    if (sealed.length > 0) await storePulledRecords(records, transaction, sealed);
     await pullState.updateIn(vault, transaction, () => next);
   });
   return next.phase === 'current';
 }
 
-async function merge(
+async function storePulledRecords(
   { table, outbox }: RecordStore,
   transaction: Transaction,
-  pulled: SealedRecord[],
+  pulledRecords: SealedRecord[],
 ): Promise<void> {
-  const keys = pulled.map(({ record }) => recordKey(record));
+  const keys = pulledRecords.map(({ record }) => recordKey(record));
   const stored = await table.find(transaction, keys);
   const unsent = await outbox.find(transaction, keys);
-  const news: SealedRecord[] = [];
+  const keysToResend = await findKeysToResend(transaction, keys);
+  const changed: SealedRecord[] = [];
 
-  for (const each of pulled) {
-    const key = recordKey(each.record);
+  for (const pulled of pulledRecords) {
+    const key = recordKey(pulled.record);
     const entry = unsent.get(key);
-    // An unsent edit stays on screen: the server settles the conflict when that edit is pushed.
-    if (entry)
-      await outbox.amend(transaction, entry.revision, { ...entry.payload, base: each.record });
-    else if (!dequal(stored.get(key), each.record)) news.push(each);
+    const local = stored.get(key);
+    if (entry) {
+      // An unsent edit stays on screen: the server settles the conflict when that edit is pushed.
+      await outbox.amend(transaction, entry.revision, { ...entry.payload, base: pulled.record });
+    } else if (local && keysToResend.has(key)) {
+      // The restored server has not merged `local` yet, so its copy may be the older one.
+      changed.push(...(await table.seal([mergeRecords(pulled.record, local)])));
+    } else if (!dequal(local, pulled.record)) {
+      changed.push(pulled);
+    }
   }
-  await table.put(transaction, news);
+  await table.put(transaction, changed);
 }

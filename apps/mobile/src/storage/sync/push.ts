@@ -2,7 +2,7 @@ import { profileRoutes, syncRoutes, type SyncRecord, type WriteResult } from '@g
 import type { ApiClient } from '../../api/api-client';
 import { isRefusal } from '../../api/http-client';
 import type { OutboxEntry } from '../outbox';
-import { patchOf, type ProfileStore } from '../profile-store';
+import { combineUpdates, type ProfileStore } from '../profile-store';
 import type { RecordStore, UnsentRecord } from '../records/record-store';
 import { Setting } from '../setting';
 import type { Transaction, Vault } from '../vault';
@@ -28,7 +28,7 @@ export async function pushProfile(parts: SyncParts): Promise<void> {
   const entries = await profile.outbox.waiting(BATCH_RECORDS);
   if (entries.length === 0) return;
   try {
-    await api.call(profileRoutes.update, { body: patchOf(entries) });
+    await api.call(profileRoutes.update, { body: combineUpdates(entries) });
     const revisions = entries.map((entry) => entry.revision);
     await vault.write((transaction) => profile.outbox.clear(transaction, revisions));
   } catch (error) {
@@ -84,7 +84,9 @@ async function settle(
   for (const [index, { revision, byUser, payload }] of batch.entries()) {
     const result = results[index];
     if (result?.outcome === 'refused') {
-      await records.outbox.refuse(transaction, revision, result.error.code);
+      // A refused entry blocks pulls of its record, and the user is not asked about a resend.
+      if (payload.isResend) await records.outbox.clear(transaction, [revision]);
+      else await records.outbox.refuse(transaction, revision, result.error.code);
     } else if (result && result.outcome !== 'saved' && cleared.has(revision)) {
       winners.push(result.record);
       if (result.outcome === 'superseded' && byUser)

@@ -2,6 +2,7 @@ import { profileRoutes, type Clock } from '@glomera/shared';
 import { RetryingTask } from '../../domain/retrying-task';
 import { pullPage } from './pull';
 import { pushProfile, pushRecords, type SyncParts } from './push';
+import { queueResendBatch } from './resend-queue';
 
 /** Sends what this device changed and fetches what others did, whenever something is queued. */
 export function createSyncTask(parts: SyncParts, clock: Clock): RetryingTask {
@@ -11,6 +12,7 @@ export function createSyncTask(parts: SyncParts, clock: Clock): RetryingTask {
     // Pushing between pages keeps a long first sync from holding up a Critical mark.
     do await pushRecords(parts);
     while (!(await pullPage(parts, clock.now())));
+    await queueResendBatch(parts, clock.now());
   }
 
   async function syncDoctor(): Promise<void> {
