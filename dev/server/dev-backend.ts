@@ -5,7 +5,7 @@ import { startMailCatcher } from './mail-catcher';
 
 export type DevBackendOptions = LocalOptions & { clockOffset?: number };
 
-/** Pages of this machine only: any other site could otherwise read the caught codes. */
+/** Local origins only: any other site could otherwise read the caught codes. */
 const LOCAL_ORIGIN = /^http:\/\/(([\w-]+\.)*localhost|127\.0\.0\.1)(:\d+)?$/;
 
 /** The real backend, plus what a browser needs: CORS, the caught mail and a clock to move. */

@@ -6,7 +6,7 @@ export type LocalOptions = Pick<Settings, 'databaseUrl' | 'filesDirectory'> & Pa
 /** Shared by the backends that one run starts, so that each accepts the others' tokens. */
 export const RUN_SECRET = randomBytes(32).toString('hex');
 
-/** Settings for a backend on this machine that mails to a catcher. */
+/** Settings for a local backend that mails to a catcher. */
 export function localSettings(mailPort: number, options: LocalOptions): Settings {
   return {
     host: '127.0.0.1',

@@ -16,7 +16,7 @@ const peerSchema = userSchema.pick({ id: true, displayName: true, email: true, c
 
 const linkStatusSchema = z.enum(['pending', 'active', 'ended']);
 
-export const doctorLinkSchema = z.object({
+const doctorLinkSchema = z.object({
   /** Also the id of the link's chat thread. */
   id: idSchema,
   patientId: idSchema,

@@ -7,7 +7,7 @@ export const REPORT_PERIODS = [30, 90] as const;
 export type ReportPeriod = (typeof REPORT_PERIODS)[number];
 
 /** Excel reads CSV by the computer's region: a decimal comma goes with semicolons between cells. */
-export const decimalMarkSchema = z.enum(['point', 'comma']);
+const decimalMarkSchema = z.enum(['point', 'comma']);
 export type DecimalMark = z.infer<typeof decimalMarkSchema>;
 export const USUAL_DECIMAL_MARK: Record<Locale, DecimalMark> = { en: 'point', ru: 'comma' };
 

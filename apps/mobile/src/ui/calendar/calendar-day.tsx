@@ -11,7 +11,7 @@ import { Text } from '../text';
 import { useColors } from '../theme/theme';
 import { tones, type Tone } from '../theme/tones';
 
-export interface DayMark {
+interface DayMark {
   tone: Tone;
   icon: Glyph;
   /** Spoken after the date. */
