@@ -17,11 +17,13 @@ import { useClock, useNow, useToday } from '../../ui/clock';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Segmented } from '../../ui/segmented';
 import { DASH, Text } from '../../ui/text';
+import { useDayCountOptions } from '../../ui/use-day-count-options';
 
 export function AdherenceCard({ medicationId }: { medicationId: string }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [days, setDays] = useState<keyof PeriodCounts>(30);
+  const periodOptions = useDayCountOptions(ADHERENCE_PERIODS);
   const window = adherenceWindow(days, useToday(), useClock().timeZone);
   const { data } = useRecords('dose', { ...window, idPrefix: doseEventIdPrefix(medicationId) });
   const counts = countDoses(data ?? [], useNow());
@@ -46,10 +48,7 @@ export function AdherenceCard({ medicationId }: { medicationId: string }): React
       </View>
       <Segmented
         label={t('common.range.label')}
-        options={ADHERENCE_PERIODS.map((count) => ({
-          value: count,
-          label: t('common.days', { count }),
-        }))}
+        options={periodOptions}
         value={days}
         onChange={setDays}
       />

@@ -15,6 +15,7 @@ import { FilterChips } from '../../ui/chips';
 import { EmptyState } from '../../ui/empty-state';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { useDayCountOptions } from '../../ui/use-day-count-options';
 import { MedicationRow } from '../meds/medication-row';
 import type { PatientProps } from './routed-patient';
 import { usePatientInstructions } from './use-patient-instructions';
@@ -25,6 +26,7 @@ export function MedsPart({ patient }: PatientProps): ReactNode {
   const { medications, today } = patient;
   const { t } = useTranslation();
   const [days, setDays] = useState<keyof PeriodCounts>(30);
+  const periodOptions = useDayCountOptions(ADHERENCE_PERIODS);
   const orders = newestDoseOrders(usePatientInstructions(patient));
   if (medications.length === 0)
     return (
@@ -61,10 +63,7 @@ export function MedsPart({ patient }: PatientProps): ReactNode {
     <>
       <FilterChips
         label={t('common.range.label')}
-        options={ADHERENCE_PERIODS.map((count) => ({
-          value: count,
-          label: t('common.days', { count }),
-        }))}
+        options={periodOptions}
         value={days}
         onChange={setDays}
       />

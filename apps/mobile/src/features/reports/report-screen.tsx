@@ -8,6 +8,7 @@ import { useUser } from '../../session/app-context';
 import { Field } from '../../ui/form/field';
 import { FormCard } from '../../ui/form/form-card';
 import { Segmented } from '../../ui/segmented';
+import { useDayCountOptions } from '../../ui/use-day-count-options';
 import { TopicCard } from '../privacy/topic-card';
 import { DownloadScreen } from './download-screen';
 
@@ -18,6 +19,7 @@ export function ReportScreen(): ReactNode {
   const { patientId = user.id } = useLocalSearchParams<{ patientId?: string }>();
   const [locale, setLocale] = useState(useLocale());
   const [days, setDays] = useState<ReportPeriod>(90);
+  const periodOptions = useDayCountOptions(REPORT_PERIODS);
   return (
     <DownloadScreen
       file="report"
@@ -34,10 +36,7 @@ export function ReportScreen(): ReactNode {
         <Field label={t('reports.report.period')} hint={t('reports.report.periodHint')}>
           <Segmented
             label={t('reports.report.period')}
-            options={REPORT_PERIODS.map((count) => ({
-              value: count,
-              label: t('common.days', { count }),
-            }))}
+            options={periodOptions}
             value={days}
             onChange={setDays}
           />
