@@ -13,8 +13,8 @@ import type { RecordStore } from '../records/record-store';
 import type { SealedRecord } from '../records/record-table';
 import { Setting } from '../setting';
 import type { Transaction } from '../vault';
-import type { SyncParts } from './push';
 import { fillResendQueue, findKeysToResend } from './resend-queue';
+import type { SyncParts } from './sync-parts';
 
 const RECENT_MS = 31 * DAY_MS;
 

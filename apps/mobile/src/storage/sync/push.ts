@@ -1,19 +1,10 @@
-import { profileRoutes, syncRoutes, type SyncRecord, type WriteResult } from '@glomera/shared';
-import type { ApiClient } from '../../api/api-client';
-import { isRefusal } from '../../api/http-client';
+import { syncRoutes, type SyncRecord, type WriteResult } from '@glomera/shared';
 import type { OutboxEntry } from '../outbox';
-import { combineUpdates, type ProfileStore } from '../profile-store';
-import type { RecordStore, UnsentRecord } from '../records/record-store';
+import type { UnsentRecord } from '../records/record-store';
 import { Setting } from '../setting';
-import type { Transaction, Vault } from '../vault';
-
-export interface SyncParts {
-  api: ApiClient;
-  vault: Vault;
-  records: RecordStore;
-  profile: ProfileStore;
-  writerId: string;
-}
+import type { Transaction } from '../vault';
+import { pushProfile } from './push-profile';
+import type { SyncParts } from './sync-parts';
 
 // Well under the server's limits, so that a batch also gets through a weak signal in time.
 const BATCH_RECORDS = 250;
@@ -22,27 +13,6 @@ const MOST_OVERRULED_KEPT = 20;
 
 /** The user's own edits that lost to another device's, until they have seen the notice. */
 export const overruledEdits = new Setting<SyncRecord[]>('overruled', []);
-
-export async function pushProfile(parts: SyncParts): Promise<void> {
-  const { api, vault, profile } = parts;
-  const entries = await profile.outbox.waiting(BATCH_RECORDS);
-  if (entries.length === 0) return;
-  try {
-    await api.call(profileRoutes.update, { body: combineUpdates(entries) });
-    const revisions = entries.map((entry) => entry.revision);
-    await vault.write((transaction) => profile.outbox.clear(transaction, revisions));
-  } catch (error) {
-    if (!isRefusal(error, 'invalid_input')) throw error;
-    const named = entries.filter(({ key }) =>
-      error.failure.fields?.some(({ path }) => path === key),
-    );
-    await vault.write(async (transaction) => {
-      for (const { revision } of named.length > 0 ? named : entries)
-        await profile.outbox.refuse(transaction, revision, error.code);
-    });
-    await pushProfile(parts);
-  }
-}
 
 export async function pushRecords(parts: SyncParts): Promise<void> {
   const { api, vault, records, writerId } = parts;

@@ -6,7 +6,7 @@ import type { SqlConnection } from '../../platform/ports';
 import { requeueFiles } from '../files/local-files';
 import { IN_LIST } from '../sql-lists';
 import type { Transaction } from '../vault';
-import type { SyncParts } from './push';
+import type { SyncParts } from './sync-parts';
 
 /** A new edit is queued behind at most this many resent records. */
 export const RESEND_BATCH_SIZE = 100;

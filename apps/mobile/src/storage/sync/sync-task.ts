@@ -1,8 +1,10 @@
 import { profileRoutes, type Clock } from '@glomera/shared';
 import { RetryingTask } from '../../domain/retrying-task';
 import { pullPage } from './pull';
-import { pushProfile, pushRecords, type SyncParts } from './push';
+import { pushRecords } from './push';
+import { pushProfile } from './push-profile';
 import { queueResendBatch } from './resend-queue';
+import type { SyncParts } from './sync-parts';
 
 /** Sends what this device changed and fetches what others did, whenever something is queued. */
 export function createSyncTask(parts: SyncParts, clock: Clock): RetryingTask {
