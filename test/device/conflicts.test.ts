@@ -11,15 +11,13 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, syncRoutes, toInstant } from '@glomera/shar
 import { beforeEach, describe, expect, test } from 'vitest';
 import { overruledEdits } from '../../apps/mobile/src/storage/sync/push';
 import { loseReply } from './node-network';
-import { TestPhone } from './test-phone';
+import { createPatientWithPhone, TestPhone } from './test-phone';
 
 const api = useApi();
 let patient, phone: TestPhone;
 
 beforeEach(async () => {
-  api.clock.set(START);
-  patient = await api.signUp('patient');
-  phone = await TestPhone.of(api, patient);
+  ({ patient, phone } = await createPatientWithPhone(api));
 });
 
 /** Both phones hold `record`. `phone` acts first, offline, and syncs last. */

@@ -36,14 +36,13 @@ import { overruledEdits } from '../../apps/mobile/src/storage/sync/push';
 import { RESEND_BATCH_SIZE } from '../../apps/mobile/src/storage/sync/resend-queue';
 import { bodiesOn, inChat } from './chat-views';
 import { loseReply } from './node-network';
-import { TestPhone } from './test-phone';
+import { createPatientWithPhone, TestPhone } from './test-phone';
 
 const api = useApi();
 let patient: TestUser, phone: TestPhone;
 
 beforeEach(async () => {
-  patient = await api.signUp('patient');
-  phone = await TestPhone.of(api, patient);
+  ({ patient, phone } = await createPatientWithPhone(api));
 });
 
 /** Leaves `phones` offline, so that each test decides the order in which they reconnect. */
@@ -294,6 +293,26 @@ describe('a lab with a file', () => {
     const download = await patient.send(attachmentRoutes.download, { params: { attachmentId } });
     expect(Buffer.from(await download.arrayBuffer())).toEqual(pdfBytes());
     expect(phone.network.callsOf(attachmentRoutes.upload)).toHaveLength(3);
+  });
+
+  test('is uploaded on the next connection after every transfer failed', async () => {
+    const backup = await createBackup(api);
+    const attachmentId = await addLab('After the backup');
+    await restoreServer(backup);
+    const stopIntercepting = phone.network.intercept(attachmentRoutes.upload, () =>
+      Promise.reject(new TypeError('Network request failed')),
+    );
+    await reconnectPhone(phone);
+    const { files } = phone.account;
+    await expect
+      .poll(() => files.uploads.task.run().then(() => files.held(attachmentId)))
+      .toMatchObject({ state: 'failed' });
+
+    stopIntercepting();
+    await phone.restart();
+    await waitUntilResent(phone);
+    const attachment = await patient.call(attachmentRoutes.read, { params: { attachmentId } });
+    expect(attachment.uploadState).toBe('done');
   });
 
   test('is resent without the file by a phone that never downloaded it', async () => {

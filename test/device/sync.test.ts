@@ -3,7 +3,6 @@ import {
   edited,
   egfrRecord,
   medicationRecord,
-  START,
   times,
   useApi,
 } from '@glomera/backend/test';
@@ -20,15 +19,13 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { pullState } from '../../apps/mobile/src/storage/sync/pull';
 import { discardRecordChange } from '../../apps/mobile/src/storage/sync/refused-changes';
 import { loseReply } from './node-network';
-import { TestPhone } from './test-phone';
+import { createPatientWithPhone, TestPhone } from './test-phone';
 
 const api = useApi();
 let patient, phone: TestPhone;
 
 beforeEach(async () => {
-  api.clock.set(START);
-  patient = await api.signUp('patient');
-  phone = await TestPhone.of(api, patient);
+  ({ patient, phone } = await createPatientWithPhone(api));
 });
 
 const onServer = ({ kind, id }) =>

@@ -1,4 +1,4 @@
-import { PASSWORD, type TestApi, type TestUser } from '@glomera/backend/test';
+import { PASSWORD, START, type TestApi, type TestUser } from '@glomera/backend/test';
 import { authRoutes } from '@glomera/shared';
 import { onTestFinished } from 'vitest';
 import type { Server } from '../../apps/mobile/src/platform/ports';
@@ -131,4 +131,11 @@ export class TestPhone {
     this.kill();
     await this.launch();
   }
+}
+
+/** Resets the clock to `START`, and returns a new patient with a phone that is signed in. */
+export async function createPatientWithPhone(api: TestApi) {
+  api.clock.set(START);
+  const patient = await api.signUp('patient');
+  return { patient, phone: await TestPhone.of(api, patient) };
 }
