@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { readDecimal } from './decimal';
+import { parseDecimal, readDecimal } from './decimal';
 import { readProblem } from './problem';
 
 it.each([
@@ -16,7 +16,7 @@ it.each([
   ['1,015', 1.015],
   ['−3', -3],
 ])('reads %j as %s', (text, value) => {
-  expect(readDecimal(text)).toEqual({ value });
+  expect(parseDecimal(text)).toBe(value);
 });
 
 it.each([
@@ -32,6 +32,7 @@ it.each([
   ['9'.repeat(400), 'not_a_number'],
 ])('refuses %j: %s', (text, problem) => {
   expect(readDecimal(text)).toEqual({ problem });
+  expect(parseDecimal(text)).toBeNull();
 });
 
 it('asks about a comma that could mark thousands', () => {

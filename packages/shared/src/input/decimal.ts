@@ -36,3 +36,9 @@ export function readDecimal(text: string, options: DecimalOptions = {}): Reading
   }
   return { value };
 }
+
+/** A number typed with a decimal point or comma, or null. */
+export function parseDecimal(text: string): number | null {
+  const reading = readDecimal(text);
+  return 'value' in reading ? reading.value : null;
+}
