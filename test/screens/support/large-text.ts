@@ -22,7 +22,9 @@ export async function enlargeText(page: Page, windowWidth: number) {
     const style = document.head.appendChild(document.createElement('style'));
     const inserted: string[] = [];
     const enlarge = () => {
-      const texts = [...document.querySelectorAll<HTMLElement>('[dir]:not([data-large])')];
+      // A nested Text renders as a span with no `dir` attribute.
+      const selector = ':is([dir], [dir] > span):not([data-large])';
+      const texts = [...document.querySelectorAll<HTMLElement>(selector)];
       const rules = texts.map((text) => {
         const [, fiber] = Object.entries(text).find(([key]) => /^__reactFiber/.test(key)) ?? [];
         const { fontSize, lineHeight } = getComputedStyle(text);
