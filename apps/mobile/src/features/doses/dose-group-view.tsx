@@ -35,7 +35,9 @@ export function DoseGroupView(props: { group: DoseGroup; actions: DoseActions })
         </Text>
       )}
       <View className="min-h-14 flex-row flex-wrap content-center items-center gap-x-2.5 py-1">
-        <Text variant="value">{time}</Text>
+        <Text variant="value" className="py-2">
+          {time}
+        </Text>
         {state !== 'upcoming' && <Badge tone={TONES[state]} label={t(`doses.state.${state}`)} />}
         {open.length > 1 && (
           <Button
