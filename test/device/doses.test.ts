@@ -102,6 +102,33 @@ describe('an edit', () => {
     ]);
     expect(stale.waitUntil('03-01 09:00')).toEqual(['03-01 09:00']);
   });
+
+  it.each([
+    {
+      outcome: 'stays unconfirmed',
+      localEdit: { notes: 'With water' },
+      expected: [{ change: 'altered' }],
+    },
+    { outcome: 'is confirmed', localEdit: { doseAmount: 4 }, expected: [] },
+  ])(
+    'from another phone $outcome after the local edit $localEdit',
+    async ({ localEdit, expected }) => {
+      const remote = await DosingPhone.start(api);
+      const id = await remote.add();
+      await remote.sync();
+      const local = new DosingPhone(api, await TestPhone.of(api, remote.patient));
+      await local.sync();
+      remote.waitUntil('03-01 07:10');
+      await remote.edit(id, { doseAmount: 3 });
+      await remote.sync();
+      await local.sync();
+
+      await local.edit(id, localEdit);
+
+      const { seen, current, day } = (await seenDoses.get(local.account.vault))!;
+      expect(changesToday(seen, current, day, api.clock.now())).toMatchObject(expected);
+    },
+  );
 });
 
 describe('an answer', () => {

@@ -113,7 +113,12 @@ export class ScheduleKeeper {
     await editor.write([{ kind: 'medication', id, data: draft }]);
     const state = await this.read(editor);
     const medications = state.medications.filter((each) => each.id === id);
-    await this.write(editor, { ...state, medications }, (dose) => dose.medicationId === id);
+    const edits = planDoses({ ...state, medications });
+    // Only a write that changes today is previewed. Any other must not confirm a remote change.
+    const today = localDay(state.now, state.zone);
+    const changes = changesToday(state.doses, dosesAfter(state.doses, edits), today, state.now);
+    const isSeen = (dose: DoseEvent): boolean => changes.length > 0 && dose.medicationId === id;
+    await this.write(editor, state, isSeen, edits);
   }
 
   private async write(
