@@ -9,7 +9,7 @@ import {
   type RouteInput,
 } from '@glomera/shared';
 import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { routeKey } from '../../apps/mobile/src/api/query-keys';
 import { QUERY_CACHE_KEY } from '../../apps/mobile/src/storage/query-cache';
 import { TestPhone } from './test-phone';
@@ -139,4 +139,15 @@ describe("a doctor's phone", () => {
       await expect.poll(onDisk).toEqual([]);
     },
   );
+
+  it('reloads its threads if the seven days expire while the socket is connected', async () => {
+    const { phone, inMemory, inChat } = await doctorsPhone();
+    const forget = vi.spyOn(phone.account.chat.history, 'forget');
+    api.clock.advance(7 * DAY_MS + MINUTE_MS);
+    phone.hardware.setForeground(true);
+
+    await vi.waitFor(() => expect(forget).toHaveResolved());
+    expect(inMemory()).toEqual([]);
+    await expect.poll(inChat).toEqual(['Anna', 'Boris']);
+  });
 });

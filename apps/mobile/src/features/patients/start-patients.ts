@@ -95,14 +95,16 @@ async function dropWhenLongOffline(
 ): Promise<void> {
   const { socket, vault, chat, queryClient } = account;
   const limit = await OfflineLimit.open(vault, clock);
+  const noteContact = new RetryingTask(() => limit.restart());
   const check = new RetryingTask(async () => {
     if (limit.isPassed()) {
       cache.dropAll();
       files.outlet.removeCopies();
       await chat.history.forget();
+      // The socket may already be connected, and then no reconnect would reload the threads.
+      void chat.fetcher.threads().then((isLoaded) => isLoaded && noteContact.run());
     } else if (socket.connected.getState()) await limit.restart();
   });
-  const noteContact = new RetryingTask(() => limit.restart());
   const timer = setInterval(() => void check.run(), MINUTE_MS);
 
   account.onClose(
