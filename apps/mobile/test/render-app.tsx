@@ -1,3 +1,4 @@
+import { LocalPushGateway } from '@glomera/dev/stand-ins/local-push-gateway';
 import { authRoutes, inviteRoutes, linkRoutes } from '@glomera/shared';
 import { createNodePhone } from '@glomera/test/device/node-ports';
 import { createMemoryServer } from '@glomera/test/memory-server';
@@ -54,8 +55,9 @@ export async function createClinic() {
   }
 
   async function open(signedIn, location) {
-    const { ports } = await createNodePhone({ server, clock });
-    const services = await startServices(ports);
+    const push = new LocalPushGateway();
+    const { ports } = await createNodePhone({ server: push.overhear(server), clock });
+    const services = await startServices({ ...ports, push });
     sessions.push(services.session);
     if (signedIn) await services.session.signIn(signedIn);
     render(

@@ -13,6 +13,8 @@ interface Toast {
 
 interface Toaster {
   show: (message: string, action?: Action) => void;
+  /** Hides the current toast only if it has this `action`, so a newer one stays. */
+  dismissByAction: (action: Action) => void;
   /** Tells of a failure in the user's language. */
   error: (error: unknown) => void;
 }
@@ -50,6 +52,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const toaster = useMemo<Toaster>(
     () => ({
       show: (message, action) => setToast({ message, action }),
+      dismissByAction: (action) =>
+        setToast((current) => (current?.action === action ? null : current)),
       error: (error) => {
         haptics.warn();
         setToast({ message: errorText(t, error) });
