@@ -86,3 +86,35 @@ it("returns from the emailed code to its form by the phone's own way back", asyn
   router.back();
   await screen.findByDisplayValue('mistyped@example.test');
 });
+
+it('dismisses the new-message toast when its thread opens', async () => {
+  const { patient, doctor, threadId } = await createClinic();
+  await patient.open('/chat');
+  await screen.findByText('Offline');
+  await press('tab', 'Meds');
+  await screen.findByText(/No medications/);
+  const message = { id: randomUUID(), body: 'How are you?' };
+  await doctor.call(messageRoutes.send, { params: { threadId }, body: message });
+  await screen.findByText('New message');
+
+  await press('tab', /^Chat/);
+
+  await screen.findByText('How are you?');
+  expect(screen.queryByText('New message')).toBeNull();
+});
+
+it('closes an editor whose save completed while another tab was focused', async () => {
+  const { patient } = await createClinic();
+  await patient.open('/meds');
+  await screen.findByText(/No medications/);
+  router.push('/meds/medication');
+  await type('Name', 'Amlodipine');
+  await type('Dose', '5');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Labs' }));
+  await screen.findByText(/^Saved/);
+
+  await press('tab', 'Meds');
+
+  await screen.findByRole('button', { name: /^Amlodipine/ });
+});

@@ -63,12 +63,11 @@ function Calculator({ edited }: { edited?: EgfrResult }): ReactNode {
   const { t } = useTranslation();
   const form = useCalculatorForm(edited);
   const saveResult = useSaveResult();
-  const release = useUnsavedGuard(form.formState.isDirty);
+  const leaveScreen = useUnsavedGuard(form.formState.isDirty);
   const submit = useSubmit(form, async (values) => {
     await saveResult(values, edited);
     haptics.save();
-    release();
-    router.dismissTo('./egfr');
+    leaveScreen(() => router.dismissTo('./egfr'));
   });
   const history = {
     icon: ChartLine,

@@ -57,7 +57,7 @@ function Editor({ thread, old }: { thread: HeldThread; old?: Instruction }): Rea
   });
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
-  const release = useUnsavedGuard(form.formState.isDirty);
+  const leaveScreen = useUnsavedGuard(form.formState.isDirty);
 
   const submit = useSubmit(form, async (content) => {
     if (content.doseChange && isLargeChange(content.doseChange)) {
@@ -72,8 +72,7 @@ function Editor({ thread, old }: { thread: HeldThread; old?: Instruction }): Rea
     }
     await (old ? chat.amend(old, content) : chat.instruct(thread.id, content));
     haptics.save();
-    release();
-    router.dismissTo(path);
+    leaveScreen(() => router.dismissTo(path));
   });
 
   return (

@@ -70,15 +70,14 @@ function LabEditor({ type, edited, earlier = [] }: Props): ReactNode {
   const { isDirty, errors } = formState;
   useRecheck(form);
   const picker = useLabFilePicker(form);
-  const release = useUnsavedGuard(isDirty || picker.busy);
+  const leaveScreen = useUnsavedGuard(isDirty || picker.busy);
   const submit = useSubmit(form, async (lab) => {
     const id = edited?.id ?? cryptography.randomId();
     await saveLab(account, id, lab);
     haptics.save();
-    release();
     // A new result with files opens, so that the patient sees them go.
-    if (!edited && lab.attachmentIds.length > 0) router.replace(`/labs/${id}`);
-    else goBack();
+    if (!edited && lab.attachmentIds.length > 0) leaveScreen(() => router.replace(`/labs/${id}`));
+    else leaveScreen(goBack);
   });
 
   const isPanel = type !== 'ultrasound' && type !== 'other';

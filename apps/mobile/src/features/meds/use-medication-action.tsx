@@ -8,6 +8,7 @@ import { Notice } from '../../ui/notice';
 import { useConfirm } from '../../ui/overlay/confirm';
 import { useToast } from '../../ui/overlay/toast';
 import { goBack } from '../../ui/screen/go-back';
+import { useRunOnFocus } from '../../ui/screen/use-run-on-focus';
 import { RemainingDoses } from '../doses/remaining-doses';
 import { criticalWarning } from './critical-warning';
 
@@ -20,6 +21,7 @@ export function useMedicationAction(
   const { t } = useTranslation();
   const { schedule } = useAccount();
   const [confirm, toast, { timeZone }] = [useConfirm(), useToast(), useClock()];
+  const runOnFocus = useRunOnFocus();
   const { id, name, critical } = medication;
 
   async function act(action: MedicationAction): Promise<void> {
@@ -40,7 +42,7 @@ export function useMedicationAction(
     });
     if (!agreed) return;
 
-    if (action === 'delete') await schedule.saveMedication(id, null).then(goBack);
+    if (action === 'delete') await schedule.saveMedication(id, null).then(() => runOnFocus(goBack));
     else await schedule.changeMedication(id, (stored) => ({ ...stored, status }));
     haptics.save();
   }

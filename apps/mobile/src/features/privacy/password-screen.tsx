@@ -14,6 +14,7 @@ import { Footnote } from '../../ui/notice';
 import { useToast } from '../../ui/overlay/toast';
 import { goBack } from '../../ui/screen/go-back';
 import { Screen } from '../../ui/screen/screen';
+import { useRunOnFocus } from '../../ui/screen/use-run-on-focus';
 import { useAttempt } from '../account/use-attempt';
 import { NO_PROOF_YET, ProofCard, typedProof } from './proof-card';
 
@@ -22,6 +23,7 @@ const schema = z.object({ proof: typedProof, newPassword: newPasswordSchema });
 export function PasswordScreen(): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
+  const runOnFocus = useRunOnFocus();
   const { attempt, failure } = useAttempt();
   const change = useServerMutation(privacyRoutes.changePassword, [deviceRoutes.list]);
   const form = useZodForm(schema, { proof: NO_PROOF_YET, newPassword: '' });
@@ -30,7 +32,7 @@ export function PasswordScreen(): ReactNode {
     attempt(async () => {
       await change.mutateAsync({ body });
       haptics.save();
-      goBack();
+      runOnFocus(goBack);
       toast.show(t('privacy.password.changed'));
     }),
   );

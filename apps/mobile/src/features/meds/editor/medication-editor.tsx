@@ -45,7 +45,7 @@ export function MedicationEditor({ id, medication, order }: Props): ReactNode {
   );
   const { isDirty, errors, submitCount } = form.formState;
   const saver = useSaveMedication(id, order);
-  const release = useUnsavedGuard(isDirty);
+  const leaveScreen = useUnsavedGuard(isDirty);
 
   const submit = useSubmit(form, async (edited) => {
     if (medication) {
@@ -54,8 +54,7 @@ export function MedicationEditor({ id, medication, order }: Props): ReactNode {
     } else {
       await saver.add(edited);
     }
-    release();
-    goBack();
+    leaveScreen(goBack);
   });
 
   const footer = (
