@@ -1,8 +1,16 @@
 import { daysBetween, type Day } from '../time/days';
-import type { Finding, FlagReason } from './flag';
+import type { Finding, FlagReason, Observed } from './flag';
+
+/**
+ * Increment when any flag rule changes. The server reuses its stored verdicts for unchanged records
+ * for as long as this version is the same.
+ */
+export const FLAG_RULES_VERSION = 1;
 
 /** Readings older than this are history, and raise nothing. */
 export const FLAG_WINDOW_DAYS = 30;
+
+export type FlagRule = FlagReason['rule'];
 
 /** `observed` is given only where what met the rule is no longer what the record says. */
 type Verdict = Pick<Finding, 'level' | 'reason'> & Partial<Pick<Finding, 'observed'>>;
@@ -21,14 +29,30 @@ export function isHistory({ day, observed }: Check, today: Day): boolean {
   return observed !== null && daysBetween(day, today) > FLAG_WINDOW_DAYS;
 }
 
-export function findingsOf(checks: readonly Check[], today: Day): Finding[] {
-  return checks
-    .filter((check) => !isHistory(check, today))
-    .flatMap(({ verdict, ...subject }) => (verdict ? { ...subject, ...verdict } : []));
+/** Returns null if the rule is not met, or the reading is too old to raise a flag. */
+export function toFinding(check: Check, today: Day): Finding | null {
+  const { kind, source, day, observed, verdict } = check;
+  if (!verdict || isHistory(check, today)) return null;
+  const { level, reason } = verdict;
+  return { kind, source, day, observed: verdict.observed ?? observed, level, reason };
 }
 
-/** The same for as long as the same reading meets the same rule. */
+export function findingsOf(checks: readonly Check[], today: Day): Finding[] {
+  return checks.map((check) => toFinding(check, today)).filter((finding) => finding !== null);
+}
+
+/** Equal while the same reading meets the same rule. Servers store it, so its format is fixed. */
 export function fingerprintOf({ source, day, observed, reason }: Finding): string {
-  const reading = observed ? [day, ...Object.entries(observed).sort()] : [];
-  return [reason.rule, source, ...reading, 'at' in reason ? reason.at : ''].join();
+  const parts: (string | number | boolean | undefined)[] = [reason.rule, source];
+  if (observed) {
+    parts.push(day);
+    for (const key of Object.keys(observed).sort())
+      parts.push(key, observed[key as keyof Observed]);
+  }
+  parts.push('at' in reason ? reason.at : '');
+  return parts.join();
+}
+
+export function getFingerprintRule(fingerprint: string): FlagRule {
+  return fingerprint.slice(0, fingerprint.indexOf(',')) as FlagRule;
 }

@@ -40,8 +40,12 @@ export function checkDoses(doses: readonly DoseEvent[], now: number): Check[] {
   const lapsesByDay = new Map<Day, number>();
   function addLapse(day: Day): number {
     lapsesByDay.set(day, (lapsesByDay.get(day) ?? 0) + 1);
-    const tooEarly = addDays(day, -LAPSE_WINDOW_DAYS);
-    return [...lapsesByDay].reduce((sum, [on, count]) => (on > tooEarly ? sum + count : sum), 0);
+    const windowStart = addDays(day, 1 - LAPSE_WINDOW_DAYS);
+    let lapseCount = 0;
+    lapsesByDay.forEach((count, lapseDay) => {
+      if (lapseDay >= windowStart) lapseCount += count;
+    });
+    return lapseCount;
   }
 
   const critical = doses.filter((dose) => dose.critical);

@@ -14,8 +14,10 @@ import { Realtime } from '../realtime/realtime';
 import { RecordListeners } from '../records/record-listeners';
 import { AlertMailer } from './alert-mailer';
 
-/** Small, because nothing else runs on this process while a batch is judged. */
+/** Small, because evaluating a batch blocks the event loop. */
 const BATCH_SIZE = 20;
+/** PostgreSQL loads and saves the other batches while one is evaluated. */
+const CONCURRENT_BATCHES = 4;
 
 /** Most writes schedule or take a dose. Those can wait for the next sweep or read. */
 function mayRaiseFlag(record: SyncRecord): boolean {
@@ -51,12 +53,11 @@ export class Assessor {
     const outdated = await this.assessments.outdated(among, this.clock.now());
     const recounted = await this.recount(idsOf(outdated.filter((link) => link.byRecordsOnly)));
     const linkIds = idsOf(outdated).filter((linkId) => !recounted.has(linkId));
-    const assessRest = async (): Promise<void> => {
+    const assessRemaining = async (): Promise<void> => {
       while (linkIds.length > 0)
         linkIds.push(...(await this.assessBatch(linkIds.splice(0, BATCH_SIZE))));
     };
-    // PostgreSQL loads one batch while the other is judged.
-    await Promise.all([assessRest(), assessRest()]);
+    await Promise.all(Array.from({ length: CONCURRENT_BATCHES }, assessRemaining));
   }
 
   /** Makes a change that the assessment depends on, and assesses the patient again. */

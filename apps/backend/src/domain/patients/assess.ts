@@ -14,17 +14,24 @@ import {
   READING_KINDS,
   SILENT_AFTER_MS,
   toInstant,
-  type Check,
-  type Day,
   type Flag,
   type FlagEntry,
   type Instant,
+  type PatientContext,
   type PatientSummary,
   type PatientTime,
 } from '@glomera/shared';
-import { advanceFlags, sourcesOf } from './advance-flags';
+import { advanceFlags } from './advance-flags';
 import type { Alert } from './alert-mails';
-import { RANKS, type Assessment, type Facts, type Memory, type Subject } from './assessment';
+import {
+  RANKS,
+  SOURCE_KINDS,
+  type Assessment,
+  type Facts,
+  type Memory,
+  type Subject,
+} from './assessment';
+import { getFlaggedIds } from './rule-selection';
 
 const REMIND_AFTER_MS = HOUR_MS;
 const NO_MEMORY: Memory = { flags: [], raised: {}, criticalDrugs: [], reminded: [] };
@@ -64,12 +71,13 @@ function nextChange(subject: Subject, facts: Facts, dayEnd: Instant, now: number
   return toInstant(Math.min(...moments.filter((moment) => moment > now)));
 }
 
-function criticalOn(today: Day, checks: Check[]): FlagEntry | undefined {
-  const marks = checks.filter(
-    ({ day, observed }) =>
-      day === today && observed?.of === 'wellbeing' && observed.level === 'critical',
-  );
-  const [finding] = findingsOf(marks, today);
+function findCriticalMarkToday(
+  { latestWellbeing }: Facts,
+  context: PatientContext,
+): FlagEntry | undefined {
+  const { today } = context;
+  if (latestWellbeing?.day !== today || latestWellbeing.level !== 'critical') return undefined;
+  const [finding] = findingsOf(checkReadings('wellbeing', [latestWellbeing], context), today);
   return finding && { ...finding, fate: null };
 }
 
@@ -79,12 +87,8 @@ function leadingEntry({ entries }: Flag): FlagEntry[] {
   return [...(standing.length > 0 ? standing : entries)].sort(byLevel).slice(0, 1);
 }
 
-function latestFigures(
-  facts: Facts,
-  today: Day,
-): Pick<PatientSummary, 'wellbeing' | 'egfr' | 'week'> {
-  const mark = facts.wellbeing.filter(({ day }) => day <= today).at(-1);
-  const result = facts.egfr.at(-1);
+function getLatestFigures(facts: Facts): Pick<PatientSummary, 'wellbeing' | 'egfr' | 'week'> {
+  const { latestWellbeing: mark, latestEgfr: result } = facts;
   return {
     wellbeing: mark ? { day: mark.day, level: mark.level } : null,
     egfr: result ? { egfr: result.egfr, stage: result.stage, sampleDate: result.sampleDate } : null,
@@ -92,7 +96,7 @@ function latestFigures(
   };
 }
 
-/** Runs every rule over a patient's record as it stands. Running it again changes nothing. */
+/** Runs the rules over `facts` and merges the result into the subject's flags. Idempotent. */
 export function assess(subject: Subject, facts: Facts, time: PatientTime): Assessment {
   const { patientId, linkId, doctorId, displayName, transplantDate } = subject;
   const { now, today, timeZone } = time;
@@ -103,13 +107,14 @@ export function assess(subject: Subject, facts: Facts, time: PatientTime): Asses
     deletedAt ? { ...drug, deletedAt } : [],
   );
   const checks = [
-    ...READING_KINDS.flatMap((kind) => checkReadings(kind, facts[kind], context)),
-    ...checkDoses(facts.dose, now),
+    ...READING_KINDS.flatMap((kind) => checkReadings(kind, facts[kind] ?? [], context)),
+    ...checkDoses(facts.dose ?? [], now),
     ...checkStoppedDrugs(facts.medication, deleted, time),
     ...checkDoseChanges(facts.instructions, facts.medication, time),
     ...checkSilence(subject.lastHeardAt, time),
   ];
-  const { flags, raised, hasAlert } = advanceFlags(before, checks, time);
+  const skippedKinds = SOURCE_KINDS.filter((kind) => facts[kind] === null);
+  const { flags, raised, hasAlert } = advanceFlags(before, { checks, skippedKinds }, time);
 
   const reminded = overdueUnread(facts, now);
   const alerts: Alert[] = [];
@@ -117,7 +122,7 @@ export function assess(subject: Subject, facts: Facts, time: PatientTime): Asses
   if (reminded.some((unread) => !before.reminded.includes(unread)))
     alerts.push({ userId: patientId, about: 'unreadInstruction' });
 
-  const critical = criticalOn(today, checks);
+  const critical = findCriticalMarkToday(facts, context);
   const others = flags.filter(({ kind }) => kind !== critical?.kind).flatMap(leadingEntry);
   const concerns = critical ? [critical, ...others] : others;
   const level = (critical ?? flags[0])?.level ?? null;
@@ -129,12 +134,13 @@ export function assess(subject: Subject, facts: Facts, time: PatientTime): Asses
     today,
     level,
     concerns,
-    ...latestFigures(facts, today),
+    ...getLatestFigures(facts),
   };
+  const memory = { flags, raised, criticalDrugs, reminded };
   const week = weekOf(time);
   return {
     subject,
-    memory: { flags, raised, criticalDrugs, reminded },
+    memory: isDeepStrictEqual(memory, subject.memory) ? null : memory,
     summary,
     rank: RANKS[critical ? 'criticalToday' : (level ?? 'none')],
     raisedAt:
@@ -145,7 +151,9 @@ export function assess(subject: Subject, facts: Facts, time: PatientTime): Asses
     validUntil: nextChange(subject, facts, week.to, now),
     nextDueAt: facts.nextDueAt,
     week,
-    evidence: [...new Set([...facts.dose.map(({ id }) => id), ...sourcesOf(flags)])],
+    evidence: facts.dose && [
+      ...new Set([...facts.dose.map(({ id }) => id), ...getFlaggedIds(flags, 'dose')]),
+    ],
     alerts,
     isNews: !isDeepStrictEqual([summary, flags], [subject.summary, before.flags]),
   };

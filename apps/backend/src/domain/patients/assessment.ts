@@ -1,19 +1,26 @@
-import type {
-  Day,
-  DeletedDrug,
-  DoseCounts,
-  DoseEvent,
-  Entity,
-  Instant,
-  InstructionState,
-  Medication,
-  PatientSummary,
-  ReadingKind,
-  TacrolimusTarget,
+import {
+  READING_KINDS,
+  type Day,
+  type DeletedDrug,
+  type DoseCounts,
+  type EgfrResult,
+  type Entity,
+  type Instant,
+  type InstructionState,
+  type Medication,
+  type PatientSummary,
+  type ReadingKind,
+  type RecordKind,
+  type TacrolimusTarget,
+  type WellbeingEntry,
 } from '@glomera/shared';
 import type { ActiveLink } from '../access';
 import type { FlagState } from './advance-flags';
 import type { Alert } from './alert-mails';
+
+/** The record kinds that rules evaluate record by record, over a time window. */
+export type SourceKind = ReadingKind | 'dose';
+export const SOURCE_KINDS: SourceKind[] = [...READING_KINDS, 'dose'];
 
 /** What one assessment of a patient hands on to the next. */
 export interface Memory extends FlagState {
@@ -33,17 +40,26 @@ export interface Subject extends ActiveLink {
   seq: number;
   /** Changes whenever anything else that an assessment reads does. */
   inputs: string;
+  /** The kinds of the new writes that can affect a flag. Null if `inputs` has changed. */
+  changedKinds: RecordKind[] | null;
+  /** Whether the dose at the last assessment's `nextDueAt` is now overdue. */
+  isNextDoseMissed: boolean;
   /** These three are the last assessment's. Before the first, the version is 0. */
   version: number;
   memory: Memory | null;
   summary: PatientSummary | null;
 }
 
-/** Records run oldest first. They cover the rules' windows and whatever an open flag names. */
-export type Facts = { [K in ReadingKind]: Entity<K>[] } & {
+/**
+ * Records are sorted oldest first, and cover the rules' windows and every open flag's sources. A
+ * source kind is null if its stored verdicts are still valid. In the window, `dose` has only the
+ * missed and skipped doses of critical drugs.
+ */
+export type Facts = { [K in SourceKind]: Entity<K>[] | null } & {
+  latestEgfr: EgfrResult | null;
+  /** Excludes entries dated after the patient's today. */
+  latestWellbeing: WellbeingEntry | null;
   medication: Medication[];
-  /** Those not taken. */
-  dose: DoseEvent[];
   week: DoseCounts;
   /** Of the first pending dose that is not yet missed. */
   nextDueAt: Instant | null;
@@ -53,7 +69,8 @@ export type Facts = { [K in ReadingKind]: Entity<K>[] } & {
 
 export interface Assessment {
   subject: Subject;
-  memory: Memory;
+  /** Null if unchanged. */
+  memory: Memory | null;
   summary: PatientSummary;
   /** The worklist is ordered by this, then by the latest `raisedAt`, then by name. */
   rank: number;
@@ -63,8 +80,8 @@ export interface Assessment {
   nextDueAt: Instant | null;
   /** The doses that the summary counts are due in this time. */
   week: { from: Instant; to: Instant };
-  /** Has the id of every dose that bears on the flags. Any other does only once it lapses. */
-  evidence: string[];
+  /** The ids of the doses that the flags depend on, or null if unchanged. */
+  evidence: string[] | null;
   alerts: Alert[];
   /** Whether the doctor would see a difference. */
   isNews: boolean;

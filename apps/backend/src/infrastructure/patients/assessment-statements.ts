@@ -1,13 +1,19 @@
-import { MISSED_AFTER_MS, SILENT_AFTER_MS, toInstant, type Instant } from '@glomera/shared';
+import {
+  FLAG_RULES_VERSION,
+  MISSED_AFTER_MS,
+  SILENT_AFTER_MS,
+  toInstant,
+  type Instant,
+} from '@glomera/shared';
 import type { Statement } from '../database/database';
-import { doseFigures, isLapse } from './dose-counts';
+import { doseFigures, isCriticalLapse } from './dose-counts';
 
 /** `$1` to `$3` of every statement here. */
 export const timesAt = (now: number): Instant[] =>
   [now, now - SILENT_AFTER_MS, now - MISSED_AFTER_MS].map(toInstant);
 
-const INPUTS = `concat_ws(' ', thread.last_change_id, head.last_sync_at > $2,
-  patient.time_zone, patient.transplant_date, patient.display_name)`;
+const INPUTS = `concat_ws(' ', ${FLAG_RULES_VERSION}, thread.last_change_id,
+  head.last_sync_at > $2, patient.time_zone, patient.transplant_date, patient.display_name)`;
 
 const LINKS = `
   doctor_links link
@@ -21,6 +27,11 @@ const HOLDS_BUT_FOR_RECORDS = `
 const OUTDATED = `
   from ${LINKS} left join assessments held on link_id = link.id
   where (held.seq = head.seq and ${HOLDS_BUT_FOR_RECORDS}) is not true`;
+
+/** The records written since the stored assessment, except for doses that cannot affect a flag. */
+const FLAG_RELEVANT_CHANGES = `
+  from records where patient_id = link.patient_id and seq > held.seq
+    and (kind <> 'dose' or ${isCriticalLapse('$3')} or id = any(evidence))`;
 
 export const OF_ALL = {
   text: `
@@ -39,7 +50,11 @@ export const SUBJECTS = {
     select link.id as "linkId", link.patient_id as "patientId", link.doctor_id as "doctorId",
       display_name as "displayName", time_zone as "timeZone", transplant_date as "transplantDate",
       greatest(head.last_sync_at, link.created_at) as "lastHeardAt",
-      head.seq, ${INPUTS} as inputs, coalesce(version, 0) as version, memory, summary
+      head.seq, ${INPUTS} as inputs, coalesce(version, 0) as version, memory, summary,
+      case when held.inputs = ${INPUTS}
+        then array(select distinct kind ${FLAG_RELEVANT_CHANGES})
+      end as "changedKinds",
+      (next_due_at <= $3) is true as "isNextDoseMissed"
     ${OUTDATED} and link.id = any($4)`,
 };
 
@@ -51,10 +66,8 @@ export const RECOUNT = {
       select link_id, link.patient_id, link.doctor_id, head.seq, week_from, week_to,
         summary::jsonb as summary
       from ${LINKS} join assessments held on link_id = link.id
-      where link.id = any($4) and held.seq < head.seq and ${HOLDS_BUT_FOR_RECORDS} and (
-        select bool_or(kind <> 'dose' or ${isLapse('$3')} or id = any(evidence))
-        from records where patient_id = link.patient_id and seq > held.seq
-      ) is not true
+      where link.id = any($4) and held.seq < head.seq and ${HOLDS_BUT_FOR_RECORDS}
+        and (select count(*) ${FLAG_RELEVANT_CHANGES}) = 0
       order by link_id for no key update of held
     ),
     counted as materialized (select *, ${doseFigures('$3', 'routine')} from routine)

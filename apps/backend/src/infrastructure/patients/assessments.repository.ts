@@ -2,6 +2,7 @@ import { searchKey } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
 import type { ActiveLink, LinkScope } from '../../domain/access';
 import type { Assessment, Subject } from '../../domain/patients/assessment';
+import { encodeBulkRows, selectBulkRows, type BulkColumns } from '../database/bulk-rows';
 import { Database, type Queries } from '../database/database';
 import { OF_ALL, OF_DOCTOR, OF_PATIENT, RECOUNT, SUBJECTS, timesAt } from './assessment-statements';
 
@@ -16,12 +17,37 @@ interface Outdated {
 
 type Recount = ActiveLink & Pick<Assessment, 'isNews'>;
 
+const SAVE_COLUMNS: BulkColumns<Assessment> = {
+  link_id: ['uuid', ({ subject }) => subject.linkId],
+  seq: ['bigint', ({ subject }) => subject.seq],
+  version: ['int', ({ subject }) => subject.version + 1],
+  valid_until: ['timestamptz', ({ validUntil }) => validUntil],
+  week_from: ['timestamptz', ({ week }) => week.from],
+  week_to: ['timestamptz', ({ week }) => week.to],
+  next_due_at: ['timestamptz', ({ nextDueAt }) => nextDueAt],
+  raised_at: ['timestamptz', ({ raisedAt }) => raisedAt],
+  rank: ['smallint', ({ rank }) => rank],
+  summary: ['json', ({ summary }) => JSON.stringify(summary)],
+  inputs: ['json', ({ subject }) => JSON.stringify(subject.inputs)],
+  name_key: ['json', ({ subject }) => JSON.stringify(searchKey(subject.displayName))],
+  memory: ['json', ({ memory }) => memory && JSON.stringify(memory)],
+  evidence: ['text[]', ({ evidence }) => evidence && `{${evidence.join()}}`],
+};
+
+/** SQL for the incoming value of `column`, or the stored one if the incoming one is null. */
+const keepIfNull = (column: string): string =>
+  `coalesce(${column}, (select ${column} from assessments where link_id = incoming.link_id))`;
+
 // Rows are locked in one order, so that two batches cannot deadlock.
 const SAVE = {
   name: 'save_assessments',
   text: `
-    insert into assessments as held
-    select * from json_populate_recordset(null::assessments, $1) order by link_id
+    insert into assessments as held (link_id, seq, version, valid_until, week_from, week_to,
+      next_due_at, raised_at, rank, summary, inputs, name_key, memory, evidence)
+    select link_id, seq, version, valid_until, week_from, week_to,
+      next_due_at, raised_at, rank, summary, inputs #>> '{}', name_key #>> '{}',
+      ${keepIfNull('memory')}, ${keepIfNull('evidence')}
+    from (${selectBulkRows(SAVE_COLUMNS, 1)}) incoming order by link_id
     on conflict (link_id) do update set
       (valid_until, seq, week_from, week_to, next_due_at, raised_at, version, rank, inputs,
        name_key, summary, memory, evidence) =
@@ -67,23 +93,8 @@ export class AssessmentsRepository {
 
   /** Gives those that were saved. The others were overtaken by a review or another assessment. */
   async save(results: Assessment[], transaction: Queries): Promise<Assessment[]> {
-    const rows = results.map(({ subject, ...result }) => ({
-      link_id: subject.linkId,
-      valid_until: result.validUntil,
-      seq: subject.seq,
-      week_from: result.week.from,
-      week_to: result.week.to,
-      next_due_at: result.nextDueAt,
-      raised_at: result.raisedAt,
-      version: subject.version + 1,
-      rank: result.rank,
-      inputs: subject.inputs,
-      name_key: searchKey(subject.displayName),
-      summary: result.summary,
-      memory: result.memory,
-      evidence: result.evidence,
-    }));
-    const saved = await transaction.query<{ id: string }>(SAVE, [JSON.stringify(rows)]);
+    const parameters = encodeBulkRows(SAVE_COLUMNS, results);
+    const saved = await transaction.query<{ id: string }>(SAVE, parameters);
     return results.filter(({ subject }) => saved.some(({ id }) => id === subject.linkId));
   }
 

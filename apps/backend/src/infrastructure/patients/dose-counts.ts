@@ -3,8 +3,10 @@
 const isMissed = (missedIfDueBy: string): string =>
   `status = 'pending' and sort_time <= ${missedIfDueBy}`;
 
-export function isLapse(missedIfDueBy: string): string {
-  return `(status = 'skipped' or ${isMissed(missedIfDueBy)})`;
+/** `data` is stored as `JSON.stringify` wrote it, so a substring match avoids parsing it. */
+export function isCriticalLapse(missedIfDueBy: string): string {
+  return `((status = 'skipped' or ${isMissed(missedIfDueBy)})
+    and strpos(data::text, '"critical":true') > 0)`;
 }
 
 /** Aggregates into `DoseCounts`. */
