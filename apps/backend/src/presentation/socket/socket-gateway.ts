@@ -1,4 +1,5 @@
 import type { Server } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
 import { LIMITS, SECOND_MS, SOCKET_PATH } from '@glomera/shared';
 import { Injectable } from '@nestjs/common';
 import { WebSocketServer, type WebSocket } from 'ws';
@@ -9,6 +10,9 @@ import { SocketEvents } from './socket-events';
 import { SocketPeer, type PeerServices } from './socket-peer';
 
 const INSPECT_EVERY_MS = 30 * SECOND_MS;
+/** Pinging thousands of sockets at once would block the event loop, and delay chat delivery. */
+const INSPECTION_BATCH_SIZE = 25;
+const INSPECTION_BATCH_DELAY_MS = 20;
 
 const OPTIONS = {
   noServer: true,
@@ -37,9 +41,16 @@ export class SocketGateway {
   }
 
   async inspect(): Promise<void> {
-    await Promise.all([...this.peers].map((peer) => peer.inspect())).catch((error: unknown) =>
-      this.services.log.failure('Sockets could not be inspected', error),
-    );
+    const inspections: Promise<unknown>[] = [];
+    const errors: unknown[] = [];
+    for (const peer of [...this.peers]) {
+      if (!this.peers.has(peer)) continue;
+      inspections.push(peer.inspect().catch((error: unknown) => errors.push(error)));
+      if (inspections.length % INSPECTION_BATCH_SIZE === 0)
+        await setTimeout(INSPECTION_BATCH_DELAY_MS);
+    }
+    await Promise.all(inspections);
+    if (errors.length > 0) this.services.log.failure('Sockets could not be inspected', errors[0]);
   }
 
   async close(): Promise<void> {
