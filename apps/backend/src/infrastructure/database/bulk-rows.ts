@@ -1,7 +1,7 @@
 type Value = string | number | null | undefined;
 
 /** By column name: its SQL type, and the getter of a row's value. */
-export type BulkColumns<Row> = Record<string, [type: string, getValue: (row: Row) => Value]>;
+export type BulkColumns<Row> = Record<string, [type: string, getValue: (row: Row, index: number) => Value]>;
 
 const NULL_MARKER = '~';
 
@@ -12,7 +12,7 @@ const NULL_MARKER = '~';
  */
 export function encodeBulkRows<Row>(columns: BulkColumns<Row>, rows: Row[]): string[] {
   return Object.values(columns).map(([, getValue]) =>
-    rows.map((row) => getValue(row) ?? NULL_MARKER).join('\n'),
+    rows.map((row, index) => getValue(row, index) ?? NULL_MARKER).join('\n'),
   );
 }
 
@@ -20,7 +20,8 @@ export function encodeBulkRows<Row>(columns: BulkColumns<Row>, rows: Row[]): str
 export function selectBulkRows<Row>(columns: BulkColumns<Row>, firstParameter: number): string {
   const selectList = Object.entries(columns).map(([name, [type]], index) => {
     const lines = `string_to_array($${firstParameter + index}, E'\\n', '${NULL_MARKER}')`;
-    return `unnest(${lines})::${type} as ${name}`;
+    // The subquery hides the row count, so PostgreSQL reuses one plan for batches of any size.
+    return `unnest((select ${lines}))::${type} as ${name}`;
   });
   return `select ${selectList.join()}`;
 }

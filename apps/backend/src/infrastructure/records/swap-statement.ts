@@ -1,5 +1,6 @@
 import { sortTimeOf, type SyncRecord } from '@glomera/shared';
 import type { Versioned } from '../../domain/records/plan-writes';
+import { encodeBulkRows, selectBulkRows, type BulkColumns } from '../database/bulk-rows';
 import { VERSIONED_JSON } from './record-json';
 
 function statusOf({ data }: SyncRecord): string | undefined {
@@ -15,29 +16,23 @@ export interface Line {
   request: number;
 }
 
-/** In the order of the statement's `line`. */
-const COLUMNS: ((line: Line) => string | number | null | undefined)[] = [
-  ({ patientId }) => patientId,
-  ({ step }) => step,
-  ({ row }) => row.record.kind,
-  ({ row }) => row.record.id,
-  ({ row }) => row.version,
-  ({ row }) => row.record.updatedAt,
-  ({ row }) => sortTimeOf(row.record),
-  ({ row }) => row.record.undoneAt,
-  ({ row }) => statusOf(row.record),
-  ({ row }) => row.record.data && JSON.stringify(row.record.data),
-  ({ row }) => JSON.stringify(row.writers),
-];
+const COLUMNS: BulkColumns<Line> = {
+  position: ['int', (_, index) => index + 1],
+  patient_id: ['uuid', ({ patientId }) => patientId],
+  step: ['int', ({ step }) => step],
+  kind: ['text', ({ row }) => row.record.kind],
+  id: ['text', ({ row }) => row.record.id],
+  version: ['int', ({ row }) => row.version],
+  updated_at: ['timestamptz', ({ row }) => row.record.updatedAt],
+  sort_time: ['timestamptz', ({ row }) => sortTimeOf(row.record)],
+  undone_at: ['timestamptz', ({ row }) => row.record.undoneAt],
+  status: ['text', ({ row }) => statusOf(row.record)],
+  data: ['json', ({ row }) => row.record.data && JSON.stringify(row.record.data)],
+  writers: ['json', ({ row }) => JSON.stringify(row.writers)],
+};
 
-const NULL_LINE = '~';
-const COLUMN_READERS = COLUMNS.map(
-  (_, index) => `string_to_table($${index + 4}, E'\\n', '${NULL_LINE}')`,
-);
-
-/** Each column as lines of text. Unlike an array's items, JSON needs no escaping in them. */
 export function toColumns(lines: Line[]): string[] {
-  return COLUMNS.map((column) => lines.map((line) => column(line) ?? NULL_LINE).join('\n'));
+  return encodeBulkRows(COLUMNS, lines);
 }
 
 export interface UnwrittenLine {
@@ -60,18 +55,16 @@ export const SWAP = {
       where patient_id = any($1) order by patient_id for no key update
     ),
     incoming as (
-      select head.patient_id, head.seq + step::int as seq, line.*
-      from rows from (${COLUMN_READERS.join()})
-        with ordinality line(patient, step, kind, id, version, updated_at, sort_time, undone_at,
-                             status, data, writers, position)
-      left join head on head.patient_id = patient::uuid
+      select line.*, head.seq + step as seq
+      from (${selectBulkRows(COLUMNS, 4)}) line
+      left join head using (patient_id)
     ),
     written as (
       insert into records as held (patient_id, kind, id, seq, version, updated_at, sort_time,
                                    undone_at, status, data, writers)
-      select patient_id, kind, id, seq, version::int, updated_at::timestamptz,
-             sort_time::timestamptz, undone_at::timestamptz, status, data::json, writers::json
-      from incoming where patient_id is not null
+      select patient_id, kind, id, seq, version, updated_at, sort_time,
+             undone_at, status, data, writers
+      from incoming where seq is not null
       on conflict (patient_id, kind, id) do update set
         (seq, version, updated_at, sort_time, undone_at, status, data, writers) =
         (excluded.seq, excluded.version, excluded.updated_at, excluded.sort_time,
@@ -91,9 +84,9 @@ export const SWAP = {
       ) newest
       where record_heads.patient_id = any($1) and record_heads.patient_id = newest.patient_id
     )
-    select position, patient_id is null as "isPurged", (
+    select position, seq is null as "isPurged", (
       select ${VERSIONED_JSON} from records
       where (patient_id, kind, id) = (incoming.patient_id, incoming.kind, incoming.id)
     ) as stored
-    from incoming where patient_id is null or (patient_id, seq) not in (table written)`,
+    from incoming where seq is null or (patient_id, seq) not in (table written)`,
 };
