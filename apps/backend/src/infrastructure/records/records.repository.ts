@@ -41,8 +41,6 @@ interface Changes {
   head: number;
 }
 
-const DAILY_KINDS = RECORD_KINDS.filter((kind) => RECORD_RULES[kind].daily);
-
 const ENTITIES = `
   select id, updated_at as "updatedAt", data from records where patient_id = $1 and kind = $2`;
 const ONE = { name: 'record', text: `${ENTITIES} and id = $3 and data is not null` };
@@ -73,20 +71,28 @@ const PAGE = {
 };
 
 // The head and the records come from one snapshot, so the cursor never passes an unseen change.
-const CHANGES = {
-  name: 'record_changes',
-  text: `
-    with synced as (update record_heads set last_sync_at = $6 where patient_id = $1)
-    select items, seq as head, case when count = $3 then last else seq end as cursor
-    from record_heads, (
-      select string_agg(${SYNC_RECORD_JSON}, ',') as items, count(*), max(seq) as last from (
-        select * from records
-        where patient_id = $1 and seq > $2 and ($4::timestamptz is null
-          or sort_time >= $4 or (data is not null and kind <> all($5)))
-        order by seq limit $3
-      ) ordered
-    ) page
-    where patient_id = $1`,
+const selectChanges = (source: string): string => `
+  with synced as (update record_heads set last_sync_at = $4 where patient_id = $1)
+  select items, seq as head, case when count = $3 then last else seq end as cursor
+  from record_heads, (
+    select string_agg(${SYNC_RECORD_JSON}, ',') as items, count(*), max(seq) as last from (
+      select * from ${source} where patient_id = $1 and seq > $2 order by seq limit $3
+    ) ordered
+  ) page
+  where patient_id = $1`;
+
+const CHANGES = { name: 'record_changes', text: selectChanges('records') };
+
+const selectRecentRecords = (kind: RecordKind): string => `
+  select * from records where patient_id = $1 and kind = '${kind}'
+    and ${RECORD_RULES[kind].daily ? 'sort_time >= $5' : 'sort_time is not null'}`;
+
+// `offset 0` stops the planner from scanning the whole history in `seq` order.
+const RECENT_CHANGES = {
+  name: 'recent_record_changes',
+  text: selectChanges(
+    `(${RECORD_KINDS.map(selectRecentRecords).join(' union all ')} offset 0) recent`,
+  ),
 };
 
 @Injectable()
@@ -133,11 +139,11 @@ export class RecordsRepository {
 
   /** Also notes that the patient synced. */
   async changes(scope: PatientScope, query: ChangesQuery, now: Instant): Promise<Changes> {
-    const [page] = await this.database.query<{
-      items: string | null;
-      cursor: number;
-      head: number;
-    }>(CHANGES, [scope.patientId, query.after, query.limit, query.since, DAILY_KINDS, now]);
+    type Row = { items: string | null; cursor: number; head: number };
+    const parameters = [scope.patientId, query.after, query.limit, now];
+    const [page] = query.since
+      ? await this.database.query<Row>(RECENT_CHANGES, [...parameters, query.since])
+      : await this.database.query<Row>(CHANGES, parameters);
     const { items, cursor = 0, head = 0 } = page ?? {};
     return { records: jsonText`[${items ?? ''}]`, cursor, head };
   }
