@@ -10,16 +10,17 @@ export type WorklistQuery = PageQuery & { search?: string };
 /** An open list refreshes itself, so a patient's row counts as one read within this time. */
 const ONE_READ_MS = HOUR_MS;
 
+// Without `coalesce` the planner expects `like all` to match almost no row, and joins row by row.
 const PAGE = {
   name: 'worklist',
   text: `
     with matching as (
-      select patient_id, rank, raised_at, name_key, summary
+      select link_id, patient_id, rank, raised_at, name_key
       from doctor_links join assessments on link_id = id
-      where doctor_id = $1 and status = 'active' and name_key like all($2)
+      where doctor_id = $1 and status = 'active' and coalesce(name_key like all($2), false)
     ),
     page as (
-      select patient_id, summary from matching
+      select link_id, patient_id from matching
       order by rank, raised_at desc nulls last, name_key, patient_id limit $3 offset $4
     ),
     audited as (
@@ -28,7 +29,10 @@ const PAGE = {
         select patient_id from audit_entries where doctor_id = $1 and read_at > $6 and area = 'list')
     )
     select count(*) as total, count(*) filter (where rank < ${RANKS.none}) as "needAttention",
-      coalesce((select string_agg(summary::text, ',') from page), '') as items
+      coalesce((
+        select string_agg((select summary::text from assessments where link_id = page.link_id), ',')
+        from page
+      ), '') as items
     from matching`,
 };
 
