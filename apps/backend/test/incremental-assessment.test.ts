@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, profileRoutes, targetRoutes } from '@glomera/shared';
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
@@ -21,7 +22,6 @@ async function getLoadedKinds({ overview }: WatchedPatient) {
 
 it('loads only doses after a missed dose', async () => {
   const watched = await watchedPatient(api);
-  await watched.patient.push(doseRecord({ dueAt: watched.ago(1) }));
   await watched.overview();
   await watched.patient.push(doseRecord({ dueAt: watched.ago(0.2) }));
   expect(await getLoadedKinds(watched)).toEqual(['dose']);
@@ -33,6 +33,24 @@ it('loads no history after midnight', async () => {
   api.clock.advance(DAY_MS);
   expect(await getLoadedKinds(watched)).toEqual([]);
 });
+
+it('loads no history after a chat message', async () => {
+  const watched = await watchedPatient(api);
+  await watched.overview();
+  const socket = await watched.doctor.socket();
+  await socket.send('message.send', { threadId: watched.linkId, id: randomUUID(), body: 'Hello' });
+  expect(await getLoadedKinds(watched)).toEqual([]);
+});
+
+it.each([{ timeZone: 'Asia/Tokyo' }, { transplantDate: '2026-01-01' }])(
+  'loads every kind after the profile changes to %o',
+  async (body) => {
+    const watched = await watchedPatient(api);
+    await watched.overview();
+    await watched.patient.call(profileRoutes.update, { body });
+    expect(await getLoadedKinds(watched)).toEqual(SOURCE_KINDS);
+  },
+);
 
 it('restarts the creatinine baseline when a planned transplant date is reached', async () => {
   const { patient, dayAgo, creatinine, flag } = await watchedPatient(api);

@@ -40,7 +40,10 @@ export interface Subject extends ActiveLink {
   seq: number;
   /** Changes whenever anything else that an assessment reads does. */
   inputs: string;
-  /** The kinds of the new writes that can affect a flag. Null if `inputs` has changed. */
+  /**
+   * The kinds of the new writes that can affect a flag. Null if every stored verdict is invalid, as
+   * after a review, or a change of target, time zone or transplant date.
+   */
   changedKinds: RecordKind[] | null;
   /** Whether the dose at the last assessment's `nextDueAt` is now overdue. */
   isNextDoseMissed: boolean;

@@ -12,8 +12,12 @@ import { doseFigures, isCriticalLapse } from './dose-counts';
 export const timesAt = (now: number): Instant[] =>
   [now, now - SILENT_AFTER_MS, now - MISSED_AFTER_MS].map(toInstant);
 
-const INPUTS = `concat_ws(' ', ${FLAG_RULES_VERSION}, thread.last_change_id,
-  head.last_sync_at > $2, patient.time_zone, patient.transplant_date, patient.display_name)`;
+/** The prefix of `INPUTS` that the stored verdicts for readings and doses depend on. */
+const VERDICT_INPUTS = `concat_ws(' ', ${FLAG_RULES_VERSION}, patient.time_zone,
+  patient.transplant_date, '|')`;
+
+const INPUTS = `concat_ws(' ', ${VERDICT_INPUTS}, thread.last_change_id, head.last_sync_at > $2,
+  patient.display_name)`;
 
 const LINKS = `
   doctor_links link
@@ -51,7 +55,7 @@ export const SUBJECTS = {
       display_name as "displayName", time_zone as "timeZone", transplant_date as "transplantDate",
       greatest(head.last_sync_at, link.created_at) as "lastHeardAt",
       head.seq, ${INPUTS} as inputs, coalesce(version, 0) as version, memory, summary,
-      case when held.inputs = ${INPUTS}
+      case when starts_with(held.inputs, ${VERDICT_INPUTS})
         then array(select distinct kind ${FLAG_RELEVANT_CHANGES})
       end as "changedKinds",
       (next_due_at <= $3) is true as "isNextDoseMissed"
