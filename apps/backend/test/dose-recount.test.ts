@@ -20,19 +20,25 @@ async function listedPatient() {
   return { ...watched, row, answer };
 }
 
-it('counts a dose taken on time in one more query, and tells the doctor', async () => {
-  const { patient, doctor, ago, temperature, row, answer } = await listedPatient();
+it('counts a dose taken on time in one more query', async () => {
+  const { patient, ago, temperature, row, answer } = await listedPatient();
   const dose = doseRecord({ dueAt: ago(0) });
   await patient.push(dose, temperature(38.5));
   await api.settle();
   const before = await row();
   const whenCurrent = await api.countQueries(row);
 
-  const socket = await doctor.socket();
   await answer(dose, 'taken');
   expect(await api.countQueries(row)).toBe(whenCurrent + 1);
   expect(await row()).toEqual({ ...before, week: { taken: 1, missed: 0, skipped: 0 } });
-  expect(await socket.next('worklist.changed')).toEqual({ patientId: patient.id });
+});
+
+it('counts missed doses of a non-critical drug, and raises no flag', async () => {
+  const { patient, ago, row } = await listedPatient();
+  await patient.push(doseRecord({ dueAt: ago(0.3), critical: false }));
+  await row();
+  await patient.push(doseRecord({ dueAt: ago(0.2), critical: false }));
+  expect(await row()).toMatchObject({ level: null, week: { missed: 2 } });
 });
 
 it('sees a dose missed that was scheduled, or undone, after the last full assessment', async () => {
@@ -65,4 +71,17 @@ it('flags misses that arrive late, and follows each dose that the flag rests on'
   api.clock.advance(1);
   await remove({ ...second, undoneAt: ago(0) });
   expect(await fates()).toEqual(['deleted']);
+});
+
+// An open socket starts periodic presence queries, so this test follows those that count queries.
+it('notifies the doctor of a recounted dose', async () => {
+  const { patient, doctor, ago, row, answer } = await listedPatient();
+  const dose = doseRecord({ dueAt: ago(0) });
+  await patient.push(dose);
+  await row();
+
+  const socket = await doctor.socket();
+  await answer(dose, 'taken');
+  await row();
+  expect(await socket.next('worklist.changed')).toEqual({ patientId: patient.id });
 });

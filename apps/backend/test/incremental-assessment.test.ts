@@ -61,6 +61,18 @@ it('restarts the creatinine baseline when a planned transplant date is reached',
   expect((await flag('creatinine'))?.entries[0]?.fate).toEqual({ is: 'resolved' });
 });
 
+it.each(['~', 'Anna "A\\B"\nИванова'])(
+  'stores the name %j unchanged in the assessment inputs',
+  async (displayName) => {
+    const { patient, linkId, overview } = await watchedPatient(api);
+    await patient.call(profileRoutes.update, { body: { displayName } });
+    await overview();
+    expect(await api.sql('select inputs from assessments where link_id = $1', linkId)).toEqual([
+      { inputs: expect.stringContaining(displayName) },
+    ]);
+  },
+);
+
 const stepArbitrary = fc.record({
   action: fc.constantFrom('write', 'write', 'write', 'write', 'delete', 'advanceClock', 'review'),
   type: fc.constantFrom('egfr', 'lab', 'fever', 'pressure', 'weight', 'wellbeing', 'dose', 'dose'),

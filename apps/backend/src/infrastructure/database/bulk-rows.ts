@@ -1,7 +1,10 @@
 type Value = string | number | null | undefined;
 
 /** By column name: its SQL type, and the getter of a row's value. */
-export type BulkColumns<Row> = Record<string, [type: string, getValue: (row: Row, index: number) => Value]>;
+export type BulkColumns<Row> = Record<
+  string,
+  [type: string, getValue: (row: Row, index: number) => Value]
+>;
 
 const NULL_MARKER = '~';
 
