@@ -118,3 +118,15 @@ it('closes an editor whose save completed while another tab was focused', async 
 
   await screen.findByRole('button', { name: /^Amlodipine/ });
 });
+
+it('closes an open dialog when the device is signed out', async () => {
+  const { patient } = await createClinic();
+  const { session } = await patient.open('/profile/doctor');
+  await press('button', 'End link');
+  await screen.findByText(/^Irina Orlova will no longer/);
+
+  await session.signOut();
+
+  await screen.findByText('Create account');
+  expect(screen.queryByText(/Irina Orlova/)).toBeNull();
+});

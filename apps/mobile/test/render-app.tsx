@@ -65,6 +65,7 @@ export async function createClinic() {
         <ExpoRoot context={appRoutes} location={location} />
       </ServicesContext>,
     );
+    return services;
   }
 
   const patient = await signUp('patient', 'Anna Lebedeva');

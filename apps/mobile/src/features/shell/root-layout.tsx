@@ -10,6 +10,7 @@ import { KitProvider } from '../../ui/kit-provider';
 import { LayersWait } from '../../ui/overlay/layer';
 import { LockGate } from '../privacy/lock/lock-gate';
 import { useLockState } from '../privacy/lock/use-lock-state';
+import { OverlayCleanup } from './overlay-cleanup';
 import { SCREEN_OPTIONS } from './stack-layout';
 import { StorageFailureScreen } from './storage-failure-screen';
 
@@ -56,6 +57,7 @@ export function RootLayout(): ReactNode {
                 </Stack>
               </LockGate>
             )}
+            <OverlayCleanup />
             {use(OverlaySlot)}
           </KitProvider>
         </LayersWait>

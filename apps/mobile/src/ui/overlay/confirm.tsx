@@ -17,28 +17,40 @@ type Confirm = (question: Question) => Promise<boolean>;
 type Asked = Question & { resolve: (confirmed: boolean) => void };
 
 const ConfirmContext = createContext<Confirm | null>(null);
+const CancelContext = createContext<(() => void) | null>(null);
 
 /** Asks in a dialog, and resolves to whether the user agreed. */
 export function useConfirm(): Confirm {
   return useProvided(ConfirmContext);
 }
 
+/** Returns a function that closes the open and queued dialogs, and resolves each with `false`. */
+export function useCancelConfirmations(): () => void {
+  return useProvided(CancelContext);
+}
+
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
-  const [[asked], setQueue] = useState<Asked[]>([]);
+  const [queue, setQueue] = useState<Asked[]>([]);
+  const [asked] = queue;
 
   const confirm = useCallback<Confirm>((question) => {
     if (question.danger || question.tone === 'urgent' || question.tone === 'watch') haptics.warn();
-    return new Promise((resolve) => setQueue((queue) => [...queue, { ...question, resolve }]));
+    return new Promise((resolve) => setQueue((current) => [...current, { ...question, resolve }]));
   }, []);
 
   function answer(confirmed: boolean): void {
-    setQueue((queue) => queue.filter((other) => other !== asked));
+    setQueue((current) => current.filter((other) => other !== asked));
     asked?.resolve(confirmed);
+  }
+
+  function cancelAll(): void {
+    setQueue([]);
+    for (const { resolve } of queue) resolve(false);
   }
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <CancelContext value={cancelAll}>{children}</CancelContext>
       {asked && <QuestionDialog {...asked} resolve={answer} />}
     </ConfirmContext>
   );
