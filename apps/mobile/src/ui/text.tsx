@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { hyphenateLongWords } from './hyphenation';
 import { useColors } from './theme/theme';
 import { fonts, type ColorName } from './theme/tokens';
 
 /** Stands for a missing value. */
 export const DASH = '—';
+
+/** The `maxFontSizeMultiplier` at which a title is still larger than body text at 200%. */
+export const TITLE_MAX_SCALE = 1.7;
 
 const variants = StyleSheet.create({
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
@@ -32,14 +36,21 @@ interface Props extends NativeTextProps {
 
 const MUTED_VARIANTS = ['detail', 'caption', 'label'];
 
-export function Text({ variant = 'body', color, style, ...props }: Props): ReactNode {
+export function Text({ variant = 'body', color, style, children, ...props }: Props): ReactNode {
   const colors = useColors();
   const name = color ?? (MUTED_VARIANTS.includes(variant) ? 'muted' : 'ink');
+  // Soft hyphens in selectable text would be copied to the clipboard.
+  const content =
+    typeof children === 'string' && !props.selectable ? hyphenateLongWords(children) : children;
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      // Android ignores soft hyphens by default. Hyphenation slows layout, so other text stays off.
+      android_hyphenationFrequency={content === children ? undefined : 'normal'}
       {...props}
       style={[variants[variant], { color: colors[name] }, style]}
-    />
+    >
+      {content}
+    </NativeText>
   );
 }
