@@ -123,7 +123,7 @@ test('each file that cannot be added is named with its cause, and the rest stay'
     ...Array.from({ length: 10 }, (_, index) => pdf(`page ${index + 1}.pdf`)),
   ]);
   await expect(dialog(page)).toContainText(
-    /3 files were not added.*large\.pdf: .*15 MB.*empty\.pdf: .*empty.*room for only 9 files/s,
+    /3 files were not added.*large\.pdf: .*15\sMB.*empty\.pdf: .*empty.*room for only 9 files/s,
   );
   await button(page, 'OK').click();
   await expect(text(page, 'A result holds 10 files')).toBeVisible();

@@ -75,7 +75,7 @@ test(
       await tab(patients, 'Home').click();
       await button(patients, /^1 new instruction/).click();
       await expect(text(patients, 'Withdrawn · 1')).toBeVisible();
-      await expect(card(patients, 'Blood count')).toContainText(/Test on .*8 March/);
+      await expect(card(patients, 'Blood count')).toContainText(/Test on .*8\sMarch/);
       await button(patients, 'Acknowledge').click();
       await expect(text(patients, 'Acknowledged · 1')).toBeVisible();
       await button(patients, 'Back').click();

@@ -96,7 +96,7 @@ test('the tacrolimus chart shows dose changes and the doctor’s target, offline
   const page = await clinic.phoneOf(patient);
   await tab(page, 'Labs').click();
   await expect(text(page, /^Trough$/)).toBeVisible();
-  await expect(text(page, /5\smg from 12 Feb/)).toBeVisible();
+  await expect(text(page, '5 mg from 12 Feb')).toBeVisible();
 
   const params = { patientId: patient.id, from: '2027-02-01' };
   await doctor.call(targetRoutes.set, { params, body: { min: 6, max: 10 } });
@@ -113,7 +113,7 @@ test('the tacrolimus chart shows dose changes and the doctor’s target, offline
   await expect(chart(page, /2 values.*First 12\.4, latest 7\.4/)).toBeVisible();
   await page.reload();
   await expect(text(page, 'In target')).toBeVisible();
-  await expect(text(page, /6–10 ng\/mL from 1 Feb/)).toBeVisible();
+  await expect(text(page, '6–\u206010 ng/\u2060mL from 1 Feb')).toBeVisible();
 });
 
 test('vitals are checked, charted, corrected and deleted', async ({ clinic }) => {

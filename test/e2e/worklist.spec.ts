@@ -86,7 +86,7 @@ test('a creatinine rise within one stage is advised on offline, tops the list an
   await button(phone, 'New calculation').click();
   await field(phone, 'Creatinine').fill('205');
   await button(phone, 'Save to history').click();
-  const reason = 'Creatinine 205 µmol/L is 32% above the baseline of 155.';
+  const reason = 'Creatinine 205 µmol/\u2060L is 32% above the baseline of 155.';
   await expect(text(phone, reason)).toBeVisible();
   await expect(button(phone, 'Call the clinic')).toBeVisible();
   await expect(button(phone, 'Open chat')).toBeVisible();
@@ -129,8 +129,8 @@ test('a tacrolimus target gives time in range, a flag and advice', async ({ clin
 
   await expect(text(desk, /^75%$/)).toBeVisible();
   await expect(text(desk, /^25%$/)).toBeVisible();
-  await expect(text(desk, 'Tacrolimus 10 ng/mL, above')).toBeVisible();
-  await expect(text(phone, 'Tacrolimus 10 ng/mL is above the target')).toBeVisible();
+  await expect(text(desk, 'Tacrolimus 10 ng/\u2060mL, above')).toBeVisible();
+  await expect(text(phone, 'Tacrolimus 10 ng/\u2060mL is above the target')).toBeVisible();
   const params = { patientId: patient.id };
   expect((await doctor.call(patientRoutes.overview, { params })).tacrolimus.targets).toEqual([
     { from: '2027-02-01', min: 5.5, max: 9 },

@@ -78,7 +78,7 @@ tour('Twelve medications', async ({ clinic, story, shoot, t }) => {
   await shoot(page, 'meds');
 
   await tab(page, t('account.tabs.home')).click();
-  await expect(text(page, starting(t('meds.supply.low', { day: '6 ' })))).toBeVisible();
+  await expect(text(page, starting(t('meds.supply.low', { day: '6\u00a0' })))).toBeVisible();
   await clinic.advance(10 * MINUTE_MS);
   await expect(notification(page)).toBeVisible();
   await shoot(page, 'home-twelve-medications');

@@ -15,6 +15,7 @@ import {
 } from '@glomera/shared';
 import type { en } from './en';
 import type { Format } from './format';
+import { formatQuantity, preventLineBreaks } from './line-breaks';
 import { translator } from './translator';
 
 export interface FlagText {
@@ -47,24 +48,27 @@ const percentOver = (from: number, to: number): number => Math.floor((to / from 
 
 export function createFlagText({ locale, format, creatinineUnit, today }: Reader): FlagText {
   const t = translator(locale);
-  const inUnit = (text: string, unit: Unit): string =>
-    `${text}\u00a0${LAB_NAMES[locale].unit[unit]}`;
+  const appendUnit = (text: string, unit: Unit): string =>
+    formatQuantity(text, LAB_NAMES[locale].unit[unit]);
   const quantity = ({ value, unit }: { value: number; unit: Unit }): string =>
-    inUnit(format.number(value, 1), unit);
+    appendUnit(format.number(value, 1), unit);
   const creatinine = (mgdl: number): string =>
     format.number(creatinineFromMgdl(mgdl, creatinineUnit));
 
   function day(when: Day): string {
-    const text = format.dayRelative(when, today).replaceAll(' ', '\u00a0');
+    const text = format.dayRelative(when, today);
     return Math.abs(daysBetween(when, today)) <= 1 ? text.toLowerCase() : text;
   }
 
   function reading(observed: Observed): string {
     switch (observed.of) {
       case 'creatinine':
-        return inUnit(creatinine(observed.creatinineMgdl), creatinineUnit);
+        return appendUnit(creatinine(observed.creatinineMgdl), creatinineUnit);
       case 'tacrolimus':
-        return inUnit(readingText({ ...observed, form: 'number', unit: 'ngml' }, locale), 'ngml');
+        return appendUnit(
+          readingText({ ...observed, form: 'number', unit: 'ngml' }, locale),
+          'ngml',
+        );
       case 'pressure':
         return `${observed.systolic}/${observed.diastolic}`;
       case 'quantity':
@@ -86,7 +90,9 @@ export function createFlagText({ locale, format, creatinineUnit, today }: Reader
         return [`creatinine_${reason.over}`, { value, percent, from, to }];
       }
       case 'tacrolimus': {
-        const range = `${format.number(reason.min)}\u2060–\u2060${format.number(reason.max)}`;
+        const range = preventLineBreaks(
+          `${format.number(reason.min)}–${format.number(reason.max)}`,
+        );
         const value = reading({ ...reason, of: 'tacrolimus' });
         return [`tacrolimus_${reason.side}`, { value, range }];
       }

@@ -16,15 +16,15 @@ it('writes numbers without a thousands mark', () => {
 });
 
 it('leaves a calendar day where it is, and reads an instant in the zone', () => {
-  expect(en.dayWithWeekday(TODAY)).toBe('Thursday, 7 January');
-  expect(ru.dayWithWeekday(TODAY)).toBe('Четверг, 7 января');
+  expect(en.dayWithWeekday(TODAY)).toBe('Thursday, 7\u00a0January');
+  expect(ru.dayWithWeekday(TODAY)).toBe('Четверг, 7\u00a0января');
   expect(en.instant('2027-01-07T03:05:00.000Z', TODAY)).toBe('Yesterday, 19:05');
   expect(ru.instant('2027-01-07T17:00:00.000Z', TODAY)).toBe('Завтра, 00:00');
 });
 
 it('names the year only when it is another', () => {
-  expect(en.dayRelative('2027-01-04', TODAY)).toBe('4 Jan');
-  expect(en.dayRelative('2026-12-21', TODAY)).toBe('21 Dec 2026');
+  expect(en.dayRelative('2027-01-04', TODAY)).toBe('4\u00a0Jan');
+  expect(en.dayRelative('2026-12-21', TODAY)).toBe('21\u00a0Dec 2026');
 });
 
 it('counts weekdays from Monday', () => {

@@ -2,6 +2,7 @@ import 'intl-pluralrules';
 import type { Locale } from '@glomera/shared';
 import { createInstance, type i18n, type TFunction } from 'i18next';
 import { en } from './en';
+import { insertNoBreakSpaces, type Translations } from './line-breaks';
 import { ru } from './ru';
 
 declare module 'i18next' {
@@ -10,11 +11,11 @@ declare module 'i18next' {
   }
 }
 
-function createI18n(locale: Locale, translation: object): i18n {
+function createI18n(locale: Locale, translations: Translations): i18n {
   const instance = createInstance();
   void instance.init({
     lng: locale,
-    resources: { [locale]: { translation } },
+    resources: { [locale]: { translation: insertNoBreakSpaces(translations) } },
     initAsync: false,
     // Values are drawn as plain text, and a `$t(…)` or `{{…}}` inside one stays as typed.
     interpolation: { escapeValue: false, skipOnVariables: true },

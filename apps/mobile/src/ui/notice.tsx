@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, type Action } from './button';
 import { Card } from './card';
-import { Icon, type Glyph } from './icon';
+import type { Glyph } from './icon';
+import { LeadingIcon } from './leading-icon';
 import { useAnnouncement } from './live-text';
 import { Text } from './text';
 import { tones, type Tone } from './theme/tones';
@@ -26,7 +27,7 @@ export function Notice(props: NoticeProps): ReactNode {
   return (
     <Card stripe={tone} fill={tone} role={urgent ? 'alert' : undefined} className="gap-2.5">
       <View className="flex-row gap-2.5">
-        {icon && <Icon icon={icon} size={22} color={color} />}
+        {icon && <LeadingIcon icon={icon} size={22} color={color} />}
         <View className="flex-1 gap-0.5">
           {!!title && (
             <Text variant="strong" color={color}>
@@ -38,7 +39,7 @@ export function Notice(props: NoticeProps): ReactNode {
               {message}
             </Text>
           )}
-          {action && <Button {...action} variant="text" className="-mb-3 -mt-1 self-start" />}
+          {action && <Button {...action} variant="text" alignStart className="-mb-3 -mt-1" />}
         </View>
       </View>
       {children}
@@ -50,7 +51,7 @@ export function Notice(props: NoticeProps): ReactNode {
 export function Footnote({ text, icon = Info }: { text: string; icon?: Glyph }): ReactNode {
   return (
     <View className="flex-row gap-2.5">
-      <Icon icon={icon} color="muted" />
+      <LeadingIcon icon={icon} color="muted" />
       <Text variant="detail" className="flex-1">
         {text}
       </Text>

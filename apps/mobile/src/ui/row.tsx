@@ -20,6 +20,8 @@ export interface RowProps extends Pick<ViewProps, 'role' | 'aria-label' | 'aria-
   leading?: ReactNode;
   /** Replaces the chevron. Put no button here if the row itself has `onPress`. */
   trailing?: ReactNode;
+  /** A badge, figure or switch before `trailing`. With large text it moves under the title. */
+  accessory?: ReactNode;
   danger?: boolean;
   disabled?: boolean;
   onPress?: () => unknown;
@@ -37,6 +39,7 @@ export function Row(props: RowProps): ReactNode {
     tone,
     leading,
     trailing,
+    accessory,
     danger,
     onPress,
     disabled,
@@ -50,7 +53,7 @@ export function Row(props: RowProps): ReactNode {
   );
   const content = (
     <>
-      {leading ?? (icon && !isLarge && <IconTile icon={icon} tone={danger ? 'urgent' : tone} />)}
+      {!isLarge && (leading ?? (icon && <IconTile icon={icon} tone={danger ? 'urgent' : tone} />))}
       <View className="flex-1">
         <View
           className={cx(!isNarrow && 'flex-row flex-wrap items-center justify-between gap-x-3')}
@@ -65,7 +68,9 @@ export function Row(props: RowProps): ReactNode {
           )}
         </View>
         {!!detail && <Text variant="detail">{detail}</Text>}
+        {isLarge && !!accessory && <View className="items-start pt-1.5">{accessory}</View>}
       </View>
+      {!isLarge && accessory}
       {trailing === undefined ? onPress && <Icon icon={ChevronRight} color="muted" /> : trailing}
     </>
   );

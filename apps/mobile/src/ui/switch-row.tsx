@@ -16,7 +16,8 @@ export function SwitchRow({ value, onChange, ...row }: Props): ReactNode {
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}
-      trailing={
+      trailing={null}
+      accessory={
         <View
           className={cx(
             'w-[52px] rounded-full p-1',

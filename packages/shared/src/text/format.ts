@@ -59,8 +59,11 @@ export function createPlainFormat(locale: Locale, zone: string): PlainFormat {
   );
 
   const yearOf = (when: When): string => dayOf(when, zone).slice(0, 4);
-  const spell = (when: When, options: Intl.DateTimeFormatOptions): string =>
-    dates(options).format(Date.parse(dayOf(when, zone)));
+  // The no-break space keeps the day and the month on one line.
+  const formatDate = (when: When, options: Intl.DateTimeFormatOptions): string =>
+    dates(options)
+      .format(Date.parse(dayOf(when, zone)))
+      .replaceAll(' ', '\u00a0');
 
   const format: PlainFormat = {
     number: (value, decimals = 4) => numbers({ maximumFractionDigits: decimals }).format(value),
@@ -73,15 +76,16 @@ export function createPlainFormat(locale: Locale, zone: string): PlainFormat {
     },
     percent: (value) => `${format.number(value, 0)}%`,
     day: (when) => `${format.dayShort(when)} ${yearOf(when)}`,
-    dayLong: (when) => `${spell(when, { day: 'numeric', month: 'long' })} ${yearOf(when)}`,
+    dayLong: (when) => `${formatDate(when, { day: 'numeric', month: 'long' })} ${yearOf(when)}`,
     dayShort: (when, today) =>
       today && yearOf(today) !== yearOf(when)
         ? format.day(when)
-        : spell(when, { day: 'numeric', month: 'short' }),
+        : formatDate(when, { day: 'numeric', month: 'short' }),
     dayWithWeekday: (when) =>
-      `${capitalised(spell(when, { weekday: 'long' }))}, ${spell(when, { day: 'numeric', month: 'long' })}`,
-    month: (when, width = 'long') => capitalised(spell(when, { month: width })),
-    weekday: (weekday, width = 'short') => spell(addDays(A_SUNDAY, weekday), { weekday: width }),
+      `${capitalised(formatDate(when, { weekday: 'long' }))}, ${formatDate(when, { day: 'numeric', month: 'long' })}`,
+    month: (when, width = 'long') => capitalised(formatDate(when, { month: width })),
+    weekday: (weekday, width = 'short') =>
+      formatDate(addDays(A_SUNDAY, weekday), { weekday: width }),
     time: (at) => localTime(at, zone),
   };
   return format;

@@ -84,7 +84,7 @@ export function SignUpScreen(): ReactNode {
         <Text variant="detail" color="ink">
           {t('account.disclaimer.text')}
         </Text>
-        <PrivacyLink className="-my-3 self-start" />
+        <PrivacyLink alignStart className="-my-3" />
         <CheckboxField
           control={control}
           name="acceptedDisclaimer"

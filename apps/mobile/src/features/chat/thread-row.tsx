@@ -12,6 +12,7 @@ import { Avatar } from '../../ui/avatar';
 import { CountBadge } from '../../ui/badge';
 import { Press } from '../../ui/press';
 import { Text } from '../../ui/text';
+import { useLargeText } from '../../ui/use-cramped';
 import { usePeerPresence } from './presence-line';
 import { useShortTime } from './use-short-time';
 
@@ -41,6 +42,7 @@ export function ThreadRow({ thread }: { thread: HeldThread }): ReactNode {
   const presence = usePeerPresence(thread);
   const line = useLastLine(thread);
   const shortTime = useShortTime();
+  const isLargeText = useLargeText();
   const when = lastMessage && shortTime(lastMessage.sentAt);
   const spoken = [
     peerName,
@@ -55,7 +57,7 @@ export function ThreadRow({ thread }: { thread: HeldThread }): ReactNode {
       onPress={() => router.push(`/chat/${id}`)}
       className="flex-row items-center gap-3 py-3"
     >
-      <Avatar name={peerName} online={presence.online} />
+      {!isLargeText && <Avatar name={peerName} online={presence.online} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <Text variant="strong" numberOfLines={2} className="flex-1">

@@ -1,6 +1,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { changesToday } from '../../domain/doses/remaining-today';
 import { useAccount } from '../../session/app-context';
 import { useSetting } from '../../session/use-local-query';
@@ -27,7 +28,9 @@ export function ChangedDosesNotice(): ReactNode {
       title={t('doses.rest.changedTitle')}
       message={t('doses.rest.changedMessage')}
     >
-      <RemainingDoses rows={rows} zone={timeZone} />
+      <View className="rounded-control bg-card px-3 pt-2.5">
+        <RemainingDoses rows={rows} zone={timeZone} />
+      </View>
       <Button
         label={t('doses.rest.confirm')}
         onPress={() => schedule.confirmToday().catch(toast.error)}

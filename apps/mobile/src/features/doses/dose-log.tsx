@@ -94,7 +94,10 @@ function LogRow(props: {
     <Row
       title={named ? dose.name : when}
       detail={details.filter(Boolean).join(' · ')}
-      trailing={<DoseBadge status={isWaitingAt(dose, now) ? 'waiting' : doseStatusAt(dose, now)} />}
+      trailing={null}
+      accessory={
+        <DoseBadge status={isWaitingAt(dose, now) ? 'waiting' : doseStatusAt(dose, now)} />
+      }
       onPress={isAnswerableAt(dose, now) ? () => onChoose(dose) : undefined}
     />
   );

@@ -51,11 +51,7 @@ export const DoseRow = memo(function DoseRow(props: Props): ReactNode {
   return (
     <View className="gap-1 border-t border-divider py-2.5">
       <View className={cx('gap-2', !isStacked && 'flex-row items-center')}>
-        <View
-          className={
-            isStacked ? 'flex-row flex-wrap items-baseline justify-between gap-x-2' : 'flex-1'
-          }
-        >
+        <View className={isStacked ? 'flex-row flex-wrap items-baseline gap-x-2' : 'flex-1'}>
           <Text variant="strong" className="max-w-full">
             {dose.name}
           </Text>

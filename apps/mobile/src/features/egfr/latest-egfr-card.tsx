@@ -11,6 +11,7 @@ import { Icon } from '../../ui/icon';
 import { Loadable } from '../../ui/loadable';
 import { Press } from '../../ui/press';
 import { Text } from '../../ui/text';
+import { useCramped } from '../../ui/use-cramped';
 import { RingCard } from './ring-card';
 import { useLastTwoResults } from './use-results';
 
@@ -32,7 +33,8 @@ export function LatestEgfrCard(): ReactNode {
             variant="text"
             label={t('egfr.newCalculation')}
             onPress={() => router.push('/home/calculator')}
-            className="-mb-2 self-start"
+            alignStart
+            className="-mb-2"
           />
         </RingCard>
       )}
@@ -44,6 +46,7 @@ function LatestResult(props: { latest: EgfrResult; previous?: EgfrResult }): Rea
   const { latest, previous } = props;
   const { t } = useTranslation();
   const format = useFormat();
+  const isStacked = useCramped();
   const drawn = format.dayRelative(latest.sampleDate, useToday());
   const before =
     previous &&
@@ -63,8 +66,8 @@ function LatestResult(props: { latest: EgfrResult; previous?: EgfrResult }): Rea
         <Text variant="strong">{`${t('egfr.name')} ${latest.egfr}`}</Text>
         <Text variant="detail">{t('egfr.unit')}</Text>
       </View>
-      <View className="flex-row flex-wrap gap-x-1">
-        <Text variant="detail">{before ? `${drawn} ·` : drawn}</Text>
+      <View className={isStacked ? undefined : 'flex-row flex-wrap gap-x-1'}>
+        <Text variant="detail">{before && !isStacked ? `${drawn} ·` : drawn}</Text>
         {!!before && (
           <Text variant="detail" className="max-w-full">
             {before}

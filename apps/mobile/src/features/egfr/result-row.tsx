@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { formatQuantity } from '../../i18n/line-breaks';
 import { useFormat } from '../../i18n/use-format';
 import { useAccount } from '../../session/app-context';
 import { Icon } from '../../ui/icon';
@@ -13,34 +13,21 @@ import { useConfirm } from '../../ui/overlay/confirm';
 import { Sheet, SheetOption } from '../../ui/overlay/sheet';
 import { useToast } from '../../ui/overlay/toast';
 import { Row } from '../../ui/row';
-import { Text } from '../../ui/text';
-import { useLargeText } from '../../ui/use-cramped';
-import { StageBadge } from './stage-badge';
+import { EgfrFigure } from './egfr-figure';
 
 export function ResultRow(props: { result: EgfrResult; onPress: () => void }): ReactNode {
   const { sampleDate, creatinine, unit, egfr, stage } = props.result;
   const { t } = useTranslation();
   const format = useFormat();
-  const stacked = useLargeText();
   return (
     <Row
       title={format.day(sampleDate)}
       detail={t('egfr.history.creatinine', {
-        value: format.number(creatinine),
-        unit: t(`egfr.units.${unit}`),
+        quantity: formatQuantity(format.number(creatinine), t(`egfr.units.${unit}`)),
       })}
       onPress={props.onPress}
-      trailing={
-        <>
-          <View className={stacked ? 'items-end' : 'flex-row items-center gap-2'}>
-            <Text variant="value">{egfr}</Text>
-            <View className="min-w-12 items-center">
-              <StageBadge stage={stage} />
-            </View>
-          </View>
-          {!stacked && <Icon icon={Ellipsis} />}
-        </>
-      }
+      accessory={<EgfrFigure egfr={egfr} stage={stage} />}
+      trailing={<Icon icon={Ellipsis} />}
     />
   );
 }

@@ -44,7 +44,8 @@ export function FlagDetails({ flag, today }: { flag: Flag; today: Day }): ReactN
           variant="text"
           label={t('flags.earlier', { number: unshown })}
           onPress={() => setShowsAll(true)}
-          className="-my-2 self-start"
+          alignStart
+          className="-my-2"
         />
       )}
     </View>

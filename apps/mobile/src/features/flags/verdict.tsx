@@ -19,6 +19,7 @@ export function Verdict({ patient }: { patient: PatientOverview }): ReactNode {
     return <Notice tone="neutral" title={t('flags.none')} message={message} />;
   }
 
+  const bulletList = others.map((concern) => `•\u00a0${text.brief(concern)}`).join('\n');
   const review = {
     label: t('flags.review', { count: flags.length }),
     onPress: () => setReviewing(true),
@@ -28,7 +29,7 @@ export function Verdict({ patient }: { patient: PatientOverview }): ReactNode {
       <Notice
         tone={level}
         title={text.brief(first)}
-        message={flags.length > 0 ? others.map(text.brief).join('\n') : t('flags.staysToday')}
+        message={flags.length > 0 ? bulletList : t('flags.staysToday')}
         action={flags.length > 0 ? review : undefined}
       />
       {isReviewing && <ReviewSheet patient={patient} onClose={() => setReviewing(false)} />}

@@ -17,7 +17,7 @@ export function CreatinineRow(): ReactNode {
       <Row
         icon={ChartLine}
         title={t('labs.creatinine')}
-        detail={`${format.day(latest.sampleDate)} · ${t('egfr.name')} ${latest.egfr}`}
+        detail={`${format.day(latest.sampleDate)} · ${t('egfr.name')}\u00a0${latest.egfr}`}
         onPress={() => router.push('/labs/egfr')}
       />
     </RowGroup>

@@ -19,7 +19,7 @@ export function LabSummary({ lines }: { lines: readonly LabLine[] }): ReactNode 
           </Text>
           <Text variant="detailStrong" color="ink" className="max-w-full">
             {value}
-            {!!unit && <Text variant="detail">{` ${unit}`}</Text>}
+            {!!unit && <Text variant="detail">{`\u00a0${unit}`}</Text>}
           </Text>
         </View>
       ))}

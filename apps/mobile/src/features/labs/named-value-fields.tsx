@@ -57,7 +57,8 @@ export function NamedValueFields({ form: { control } }: { form: LabForm }): Reac
           variant="text"
           icon={Plus}
           label={t('addValue')}
-          className="-my-2 self-start"
+          alignStart
+          className="-my-2"
           onPress={() => append(BLANK_LINE)}
         />
       )}

@@ -12,6 +12,7 @@ import {
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { axisStart } from '../../domain/axis-start';
+import { formatQuantity } from '../../i18n/line-breaks';
 import { useLocale } from '../../i18n/locale';
 import { useFormat } from '../../i18n/use-format';
 import { Chart } from '../../ui/chart/chart';
@@ -60,7 +61,7 @@ export function TacrolimusCard(props: Props): ReactNode {
       {target && (
         <Text variant="caption">
           {t('labs.target', {
-            range: targetText(target, format),
+            range: formatQuantity(targetText(target, format), t('labs.unit.ngml')),
             day: format.dayShort(target.from, today),
           })}
         </Text>

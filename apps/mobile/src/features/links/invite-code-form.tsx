@@ -30,8 +30,12 @@ export function InviteCodeForm(): ReactNode {
       const doctor = await api.call(linkRoutes.preview, { body });
       const isConfirmed = await confirm({
         title: t('links.preview.title'),
-        details: <PeerRow peer={doctor} />,
-        message: t('links.shared'),
+        details: (
+          <>
+            <PeerRow peer={doctor} />
+            <Text color="muted">{t('links.shared')}</Text>
+          </>
+        ),
         confirmLabel: t('links.preview.action'),
       });
       if (!isConfirmed) return;

@@ -38,6 +38,7 @@ export function MedicationRow(props: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const locale = useLocale();
+  const isNarrow = useCramped();
   const isLarge = useCramped(300);
   const percent = adherencePercent(counts);
   const status = medicationStatusOn(medication, today);
@@ -46,7 +47,7 @@ export function MedicationRow(props: Props): ReactNode {
   return (
     <Card onPress={onPress} className="gap-2.5">
       <View className={cx('gap-2.5', !isLarge && 'flex-row items-center')}>
-        {!isLarge && <IconTile icon={medication.critical ? ShieldPlus : Pill} />}
+        {!isNarrow && <IconTile icon={medication.critical ? ShieldPlus : Pill} />}
         <View className={cx(!isLarge && 'flex-1')}>
           <Text variant="strong">{medication.name}</Text>
           <Text variant="detail">{regimenText(medication, today, locale)}</Text>

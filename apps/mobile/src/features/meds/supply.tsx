@@ -10,7 +10,7 @@ import { useLocalQuery, useRecords } from '../../session/use-local-query';
 import { readSupplies } from '../../storage/doses/supplies';
 import { Badge } from '../../ui/badge';
 import { useClock, useToday } from '../../ui/clock';
-import { Row, RowGroup, type RowProps } from '../../ui/row';
+import { Row, RowGroup } from '../../ui/row';
 import { SupplySheet } from './supply-sheet';
 
 interface Props {
@@ -47,15 +47,14 @@ export function SupplyRow({ medication, title }: Props & { title: string }): Rea
   const forecast = useSupplies()[medication.id];
   const shortage = useShortage(forecast);
 
-  function describe({ left, runsOutOn }: SupplyForecast): Pick<RowProps, 'value' | 'detail'> {
+  function describeForecast({ left, runsOutOn }: SupplyForecast): string {
+    if (left === 0) return t('meds.supply.empty');
     const perPiece = medication.supply?.perPiece;
     const end = runsOutOn && t('meds.supply.low', { day: format.dayShort(runsOutOn, today) });
-    return {
-      value: perPiece
-        ? t('meds.supply.piecesLeft', { pieces: format.number(left / perPiece, 1) })
-        : doseText(left, medication.doseUnit, locale),
-      detail: shortage ?? end ?? undefined,
-    };
+    const remaining = perPiece
+      ? t('meds.supply.piecesLeft', { pieces: format.number(left / perPiece, 1) })
+      : doseText(left, medication.doseUnit, locale);
+    return [shortage ?? end, remaining].filter(Boolean).join(' · ');
   }
 
   return (
@@ -64,7 +63,7 @@ export function SupplyRow({ medication, title }: Props & { title: string }): Rea
         icon={Package}
         tone={shortage ? 'watch' : 'brand'}
         title={title}
-        {...(forecast ? describe(forecast) : { detail: t('meds.supply.offer') })}
+        detail={forecast ? describeForecast(forecast) : t('meds.supply.offer')}
         onPress={() => setCounting(true)}
       />
       {isCounting && <SupplySheet medication={medication} onClose={() => setCounting(false)} />}

@@ -2,7 +2,7 @@ import { recordRoutes, startOfDay } from '@glomera/shared';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { formatQuantity } from '../../i18n/line-breaks';
 import { useFormat } from '../../i18n/use-format';
 import { useUser } from '../../session/app-context';
 import { useServerPages } from '../../session/use-server-pages';
@@ -13,9 +13,8 @@ import { Row } from '../../ui/row';
 import { List } from '../../ui/screen/list';
 import { Screen } from '../../ui/screen/screen';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
 import { EgfrChartCard } from '../egfr/egfr-chart-card';
-import { StageBadge } from '../egfr/stage-badge';
+import { EgfrFigure } from '../egfr/egfr-figure';
 import { useFlagText } from '../flags/use-flag-text';
 import { RoutedPatient, type PatientProps } from './routed-patient';
 import { usePatientRecords } from './use-patient-records';
@@ -47,17 +46,9 @@ function PatientEgfrScreen({ patient }: PatientProps): ReactNode {
               <Row
                 title={format.day(result.sampleDate)}
                 detail={t('egfr.history.creatinine', {
-                  value: text.creatinine(result.creatinineMgdl),
-                  unit,
+                  quantity: formatQuantity(text.creatinine(result.creatinineMgdl), unit),
                 })}
-                trailing={
-                  <>
-                    <Text variant="value">{result.egfr}</Text>
-                    <View className="min-w-12 items-center">
-                      <StageBadge stage={result.stage} />
-                    </View>
-                  </>
-                }
+                accessory={<EgfrFigure egfr={result.egfr} stage={result.stage} />}
               />
             )}
             onEndReached={loadMore}

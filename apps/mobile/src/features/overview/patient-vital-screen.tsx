@@ -6,6 +6,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Loadable } from '../../ui/loadable';
 import { List } from '../../ui/screen/list';
 import { Screen } from '../../ui/screen/screen';
+import { Section } from '../../ui/section';
 import { useRoutedVitalType } from '../vitals/use-routed-vital-type';
 import { VitalCard } from '../vitals/vital-card';
 import { VITAL_ICONS } from '../vitals/vital-icons';
@@ -38,7 +39,10 @@ function PatientVitalScreen({ patient }: PatientProps): ReactNode {
               <>
                 <RangePicker value={range} onChange={setRange} />
                 {vitals.length > 0 && (
-                  <VitalCard raised type={type} vitals={vitals} from={from} to={today} />
+                  <>
+                    <VitalCard raised type={type} vitals={vitals} from={from} to={today} />
+                    <Section title={t('vitals.readings')} />
+                  </>
                 )}
               </>
             }

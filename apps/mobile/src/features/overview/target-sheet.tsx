@@ -14,6 +14,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
+import { formatQuantity } from '../../i18n/line-breaks';
 import { useFormat } from '../../i18n/use-format';
 import { useServerMutation } from '../../session/use-server-query';
 import { DateField } from '../../ui/form/date-field';
@@ -78,7 +79,7 @@ function TargetRow(props: { patientId: string; target: TacrolimusTarget }): Reac
   const confirm = useConfirm();
   const toast = useToast();
   const removal = useServerMutation(targetRoutes.remove, [patientRoutes.overview]);
-  const range = `${targetText(target, format)} ${t('labs.unit.ngml')}`;
+  const range = formatQuantity(targetText(target, format), t('labs.unit.ngml'));
   const day = format.day(target.from);
 
   async function remove(): Promise<void> {

@@ -65,7 +65,7 @@ export const PatientRow = memo(function PatientRow({ patient }: { patient: Patie
 
 function Figure({ label, value }: { label: string; value: string | null }): ReactNode {
   return (
-    <View className="flex-row gap-1">
+    <View className="flex-row gap-1.5">
       <Text variant="detail">{label}</Text>
       <Text variant={value === null ? 'detail' : 'detailStrong'}>{value ?? DASH}</Text>
     </View>

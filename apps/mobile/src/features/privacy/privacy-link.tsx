@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 
 /** For screens before sign-in. */
-export function PrivacyLink({ className }: { className?: string }): ReactNode {
+export function PrivacyLink(props: { alignStart?: boolean; className?: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <Button
+      {...props}
       variant="text"
       label={t('privacy.page.link')}
-      className={className}
       onPress={() => router.push('/privacy')}
     />
   );

@@ -68,6 +68,7 @@ export function ProofCard(): ReactNode {
       <View className="-my-2 flex-row flex-wrap gap-x-5">
         <Button
           variant="text"
+          alignStart
           label={t(isByCode ? 'account.code.sendAgain' : 'privacy.proof.useCode')}
           busy={sending.isPending}
           onPress={() => sending.mutate()}
@@ -75,6 +76,7 @@ export function ProofCard(): ReactNode {
         {isByCode && (
           <Button
             variant="text"
+            alignStart
             label={t('privacy.proof.usePassword')}
             onPress={() => startOver(NO_PROOF_YET)}
           />

@@ -26,16 +26,14 @@ export function VitalRow({ vital, named, onPress }: Props): ReactNode {
   return (
     <Row
       title={named ? t(`vitals.type.${vital.type}`) : when}
-      value={isLarge ? `${value} ${unit}` : undefined}
       detail={[named && when, pulse].filter(Boolean).join(' · ')}
       onPress={onPress}
-      trailing={
-        !isLarge && (
-          <View className="items-end">
-            <Text variant="value">{value}</Text>
-            <Text variant="caption">{unit}</Text>
-          </View>
-        )
+      trailing={null}
+      accessory={
+        <View className={isLarge ? 'flex-row flex-wrap items-baseline gap-x-2' : 'items-end'}>
+          <Text variant="value">{value}</Text>
+          <Text variant="caption">{unit}</Text>
+        </View>
       }
     />
   );

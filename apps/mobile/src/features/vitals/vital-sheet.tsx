@@ -13,6 +13,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usualUnit } from '../../domain/usual-units';
 import { vitalFormSchema, type VitalFields } from '../../domain/vital-form';
+import { formatQuantity } from '../../i18n/line-breaks';
 import { useLocale } from '../../i18n/locale';
 import { useFormat } from '../../i18n/use-format';
 import { useAccount, usePorts, useUser } from '../../session/app-context';
@@ -129,13 +130,14 @@ function DeleteButton({ vital, onDeleted }: { vital: Vital; onDeleted: () => voi
   const { records } = useAccount();
   const confirm = useConfirm();
   const toast = useToast();
-  const reading = { ...vitalText(vital, useLocale()), day: useFormat().dayLong(vital.day) };
+  const { value, unit } = vitalText(vital, useLocale());
+  const day = useFormat().dayLong(vital.day);
 
   async function remove(): Promise<void> {
     const isConfirmed = await confirm({
       icon: Trash,
       title: t('vitals.deleteTitle'),
-      message: t('vitals.deleteMessage', reading),
+      message: t('vitals.deleteMessage', { quantity: formatQuantity(value, unit), day }),
       confirmLabel: t('common.delete'),
       danger: true,
     });

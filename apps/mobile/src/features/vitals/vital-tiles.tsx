@@ -33,7 +33,7 @@ export function VitalTiles({ vitals, onPress }: Props): ReactNode {
       {VITAL_TYPES.map((type) => {
         const latest = vitals.find((vital) => vital.type === type);
         const text = latest && vitalText(latest, locale);
-        const day = latest && format.dayShort(latest.day, today).replaceAll(' ', '\u00a0');
+        const day = latest && format.dayShort(latest.day, today);
         return (
           <Tile
             key={type}

@@ -55,6 +55,7 @@ const LevelButton = memo(function LevelButton(props: LevelButtonProps): ReactNod
   const colors = useColors();
   const { text, fill } = tones[LEVELS[level].tone];
   const color = chosen ? text : 'muted';
+  const isCompact = narrow && !stacked;
   return (
     <Press
       role="radio"
@@ -67,14 +68,14 @@ const LevelButton = memo(function LevelButton(props: LevelButtonProps): ReactNod
     >
       {chosen && (
         <View
-          className="absolute inset-0 rounded-control border-2"
+          className={cx('absolute inset-0 rounded-control', isCompact ? 'border' : 'border-2')}
           style={{ borderColor: colors[text], backgroundColor: colors[fill] }}
         />
       )}
       <View>
         <Icon icon={LEVELS[level].icon} size={28} color={color} />
       </View>
-      <Text variant="caption" color={color} style={narrow && !stacked && SMALLER}>
+      <Text variant={stacked ? 'body' : 'caption'} color={color} style={isCompact && SMALLER}>
         {t(`wellbeing.level.${level}`)}
       </Text>
     </Press>

@@ -2,7 +2,7 @@ import { CLINICAL_WORDS } from '@glomera/shared';
 
 export const egfr = {
   name: 'eGFR',
-  unit: 'mL/min/1.73\u00a0m²',
+  unit: 'mL/min/1.73 m²',
   kidneyFunction: 'Kidney function',
   newCalculation: 'New calculation',
   reading: 'eGFR {{egfr}}, stage {{stage}}',
@@ -28,7 +28,7 @@ export const egfr = {
   history: {
     title: 'eGFR history',
     results: 'Results',
-    creatinine: 'Creatinine {{value}}\u00a0{{unit}}',
+    creatinine: 'Creatinine {{quantity}}',
     empty: 'No calculations yet',
     emptyHint: 'Enter the creatinine from a blood test to see how your kidneys are working.',
     noneInRange: 'No eGFR results in this period.',

@@ -34,7 +34,7 @@ export const labs = {
     after: 'Drawn after the morning dose, so it reads higher than a trough level.',
     unknown: 'It is not known whether this was drawn before the morning dose.',
   },
-  target: 'Doctor’s target: {{range}} ng/mL from {{day}}',
+  target: 'Doctor’s target: {{range}} from {{day}}',
   standing: {
     within: 'In target',
     below: 'Below target',

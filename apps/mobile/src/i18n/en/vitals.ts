@@ -28,5 +28,5 @@ export const vitals = {
   readings: 'Readings',
   delete: 'Delete reading',
   deleteTitle: 'Delete this reading?',
-  deleteMessage: '{{value}} {{unit}} of {{day}} will be gone for you and your doctor.',
+  deleteMessage: '{{quantity}} of {{day}} will be gone for you and your doctor.',
 };

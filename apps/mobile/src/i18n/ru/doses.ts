@@ -32,7 +32,7 @@ export const doses: Russian<'doses'> = {
   missed_few: '{{count}} дозы не приняты',
   missed_many: '{{count}} доз не принято',
   missed_other: '{{count}} дозы не приняты',
-  missedDetail: 'На отметку есть 24\u00a0часа',
+  missedDetail: 'На отметку есть 24 часа',
   today: 'Приёмы на сегодня',
   none: {
     title: 'Ближайших приёмов нет',

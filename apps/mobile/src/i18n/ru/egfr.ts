@@ -3,7 +3,7 @@ import type { Russian } from '../russian';
 
 export const egfr: Russian<'egfr'> = {
   name: 'СКФ',
-  unit: 'мл/мин/1,73\u00a0м²',
+  unit: 'мл/мин/1,73 м²',
   kidneyFunction: 'Работа почек',
   newCalculation: 'Новый расчёт',
   reading: 'СКФ {{egfr}}, стадия {{stage}}',
@@ -29,7 +29,7 @@ export const egfr: Russian<'egfr'> = {
   history: {
     title: 'История СКФ',
     results: 'Результаты',
-    creatinine: 'Креатинин {{value}}\u00a0{{unit}}',
+    creatinine: 'Креатинин {{quantity}}',
     empty: 'Расчётов пока нет',
     emptyHint: 'Введите креатинин из анализа крови, чтобы узнать, как работают почки.',
     noneInRange: 'За этот период расчётов СКФ нет.',

@@ -26,7 +26,7 @@ export const meds: Russian<'meds'> = {
     dose: 'Доза',
     unit: 'Единица',
     form: 'Форма',
-    critical: 'Иммуно\u00adсупрессант (жизненно важный)',
+    critical: 'Иммуносупрессант (жизненно важный)',
     criticalDetail: 'Напомним ещё раз через 30 минут',
     tacrolimus: 'Содержит такролимус',
     tacrolimusDetail: 'В день анализа утренний приём подождёт сдачи крови',

@@ -24,5 +24,5 @@ export const vitals: Russian<'vitals'> = {
   readings: 'Измерения',
   delete: 'Удалить измерение',
   deleteTitle: 'Удалить измерение?',
-  deleteMessage: 'Запись {{value}} {{unit}} от {{day}} исчезнет и у вас, и у врача.',
+  deleteMessage: 'Запись {{quantity}} от {{day}} исчезнет и у вас, и у врача.',
 };

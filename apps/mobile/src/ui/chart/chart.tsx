@@ -11,6 +11,7 @@ import Svg from 'react-native-svg';
 import { useFormat } from '../../i18n/use-format';
 import { useClock, useToday } from '../clock';
 import { Text } from '../text';
+import { useLargeText } from '../use-cramped';
 import { Axes, Bands, Markers } from './backdrop';
 import { ChosenDot, Series } from './series';
 import { useSpokenSummary } from './use-spoken-summary';
@@ -39,6 +40,7 @@ export function Chart<Point extends ChartPoint>(props: Props<Point>): ReactNode 
     ...data
   } = props;
   const today = useToday();
+  const isLargeText = useLargeText();
   const summary = useSpokenSummary(`${label}, ${unit}`, data.points, valueText);
   const [tapped, setTapped] = useState<{ index: number; at: string }>();
 
@@ -52,7 +54,7 @@ export function Chart<Point extends ChartPoint>(props: Props<Point>): ReactNode 
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center gap-x-2.5">
         <Text variant="value">{valueText(chosen)}</Text>
-        <Text variant="detail" className="grow basis-1/3">
+        <Text variant="detail" className={isLargeText ? 'max-w-full grow' : 'grow basis-1/3'}>
           {[caption, format.dayShort(chosen.at, today) + time].filter(Boolean).join(' · ')}
         </Text>
         {aside?.(chosen)}

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FadeIn } from '../fade-in';
 import { IconTile, type Glyph } from '../icon';
-import { Text } from '../text';
+import { Text, TITLE_MAX_SCALE } from '../text';
 import { shadows } from '../theme/tokens';
 import type { Tone } from '../theme/tones';
 import { Layer } from './layer';
@@ -37,7 +37,12 @@ export function Dialog(props: Props): ReactNode {
           <View className="shrink rounded-sheet bg-card" style={shadows.floating}>
             <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-5">
               {icon && <IconTile icon={icon} tone={tone} />}
-              <Text role="heading" aria-level={2} variant="title">
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="title"
+                maxFontSizeMultiplier={TITLE_MAX_SCALE}
+              >
                 {title}
               </Text>
               {!!message && <Text color="muted">{message}</Text>}

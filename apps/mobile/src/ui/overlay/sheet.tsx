@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FadeIn } from '../fade-in';
 import { IconButton } from '../icon-button';
 import { Row, type RowProps } from '../row';
-import { Text } from '../text';
+import { Text, TITLE_MAX_SCALE } from '../text';
 import { COLUMN_WIDTH } from '../theme/tokens';
 import { Layer } from './layer';
 import { Scrim } from './scrim';
@@ -43,7 +43,12 @@ export function Sheet(props: SheetProps): ReactNode {
           <View className="shrink rounded-t-sheet bg-card" style={{ paddingBottom: bottom + 12 }}>
             <View className="flex-row items-start pl-4 pr-1 pt-2">
               <View className="flex-1 pb-1.5 pt-[11px]">
-                <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={1.4}>
+                <Text
+                  role="heading"
+                  aria-level={2}
+                  variant="title"
+                  maxFontSizeMultiplier={TITLE_MAX_SCALE}
+                >
                   {title}
                 </Text>
                 {!!subtitle && <Text variant="detail">{subtitle}</Text>}

@@ -30,5 +30,5 @@ export function Removable({
 }
 
 export function AddAnother(action: Action): ReactNode {
-  return <Button {...action} variant="text" icon={Plus} className="-my-1.5 self-start" />;
+  return <Button {...action} variant="text" icon={Plus} alignStart className="-my-1.5" />;
 }
