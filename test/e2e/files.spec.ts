@@ -126,7 +126,7 @@ test('each file that cannot be added is named with its cause, and the rest stay'
     /3 files were not added.*large\.pdf: .*15\sMB.*empty\.pdf: .*empty.*room for only 9 files/s,
   );
   await button(page, 'OK').click();
-  await expect(text(page, 'A result holds 10 files')).toBeVisible();
+  await expect(text(page, 'A result can have up to 10 files')).toBeVisible();
   await button(page, 'Remove file 10').click();
   await button(page, 'Save').click();
   await expect(text(page, 'Done')).toHaveCount(9);

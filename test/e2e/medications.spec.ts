@@ -133,7 +133,7 @@ test('on a lab day tacrolimus waits for the blood test', async ({ clinic }) => {
 
   await clinic.setTime('2027-03-01T07:30:00.500Z');
   await expect(morning).toHaveText(/^08:00Blood testАдваграф/);
-  await button(page, 'Blood is drawn').click();
+  await button(page, 'Blood was drawn').click();
   const released = page.getByRole('group', { name: /^Today, 10:3/ });
   await expect(released).toContainText(/Due now.*Адваграф/);
 

@@ -6,7 +6,7 @@ it.each([
   ['68.5', 'kg', '68.5\u00a0kg'],
   ['208', 'мкмоль/л', '208\u00a0мкмоль/\u2060л'],
   ['6–10', 'ng/mL', '6–\u206010\u00a0ng/\u2060mL'],
-  ['120/80', 'мм рт. ст.', '120/80\u00a0мм\u00a0рт.\u00a0ст.'],
+  ['120/80', 'мм рт. ст.', '120/\u206080\u00a0мм\u00a0рт.\u00a0ст.'],
 ])('formats %s %s without a line break opportunity', (value, unit, expected) => {
   expect(formatQuantity(value, unit)).toBe(expected);
 });

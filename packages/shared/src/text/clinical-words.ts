@@ -74,7 +74,7 @@ const ru: typeof en = {
     labDay: 'запланированные анализы',
     vital: 'измерения',
     attachment: 'файлы',
-    report: 'отчёт для приёма (PDF)',
+    report: 'отчёт к визиту (PDF)',
   },
 };
 

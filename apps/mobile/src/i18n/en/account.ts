@@ -11,7 +11,7 @@ export const account = {
   welcome: {
     tagline: 'Daily care for your kidneys or transplant',
     language: 'Language',
-    doses: { title: 'Every dose on time', detail: 'Reminders that need no signal' },
+    doses: { title: 'Every dose on time', detail: 'Reminders work without internet' },
     results: { title: 'Your results in one place', detail: 'eGFR, labs and scans, with trends' },
     doctor: { title: 'Your doctor close by', detail: 'They see how you are and reply in chat' },
   },

@@ -44,7 +44,7 @@ export const chat = {
     attach: 'Attach',
     sendFiles: 'Send to the chat',
     preparing: 'Preparing the files',
-    tooLong: 'A message holds up to {{max}} characters. This one has {{length}}.',
+    tooLong: 'A message can have up to {{max}} characters. This one has {{length}}.',
   },
   kind: { attachment: 'File', trends: 'Trends', instruction: 'Instruction · {{title}}' },
   status: { sending: 'Sending', sent: 'Sent', read: 'Read', failed: 'Not sent', edited: 'Edited' },
@@ -62,7 +62,7 @@ export const chat = {
   unread_one: '{{count}} unread message',
   unread_other: '{{count}} unread messages',
   andUnread: 'and {{unread}}',
-  alert: { message: 'New message', instruction: 'New instruction', open: 'Open' },
+  alert: { message: 'New message', instruction: 'Instruction from your doctor', open: 'Open' },
   trends: {
     share: 'Share trends',
     shareDetail: '90 days of eGFR, adherence and well-being',
@@ -70,7 +70,7 @@ export const chat = {
     open: 'Open charts',
     adherence: 'Adherence',
     wellbeing: 'Well-being',
-    weekly: 'in a week',
+    weekly: 'weekly',
     taken: '{{percent}} over 90 days. Taken: {{taken}}, missed: {{missed}}, skipped: {{skipped}}.',
     noDoses: 'No doses were due in this period.',
     incomplete:

@@ -25,7 +25,7 @@ export const doses = {
   medications_other: '{{count}}\u00a0medications',
   missed_one: '{{count}} missed dose',
   missed_other: '{{count}} missed doses',
-  missedDetail: 'You can answer for 24 hours',
+  missedDetail: 'You have 24 hours to record a dose',
   today: 'Today’s doses',
   none: {
     title: 'No doses coming up',
@@ -62,7 +62,7 @@ export const doses = {
     was: 'was {{before}}',
     changedTitle: 'Today’s doses have changed',
     changedMessage: 'Your schedule was edited on another device. Please check the rest of today.',
-    confirm: 'This is right',
+    confirm: 'Looks right',
   },
   zone: {
     title: 'Your phone is in a new time zone',
@@ -92,8 +92,8 @@ export const doses = {
     today: 'Blood test today',
     tomorrow: 'Blood test tomorrow',
     waits: 'The morning dose of {{names}} waits until blood is drawn. Take the others as usual.',
-    drawn: 'Blood is drawn',
-    drawRecorded: 'Recorded. The dose no longer waits.',
+    drawn: 'Blood was drawn',
+    drawRecorded: 'Recorded. The dose is no longer on hold.',
     noTest: 'No test today',
   },
 };

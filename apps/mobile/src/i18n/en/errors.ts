@@ -25,13 +25,13 @@ export const errors = {
   already_linked: 'You already have a doctor or a request. End that first.',
   link_not_pending: 'This request is no longer waiting.',
   not_your_message: 'Only its sender can change a message.',
-  message_changed: 'You edited this on another device meanwhile.',
-  flag_changed: 'A new reading has just joined this flag. Read it, then mark it reviewed.',
+  message_changed: 'You have already edited this on another device.',
+  flag_changed: 'A new reading has just been added to this flag. Read it, then mark it reviewed.',
 
   file_too_large: 'This file is too large. The limit is 15 MB.',
   file_empty: 'This file is empty.',
   file_type_unsupported: 'This file cannot be read as a photo or a PDF.',
-  file_size_mismatch: 'The file did not arrive whole. Try again.',
+  file_size_mismatch: 'The upload was incomplete. Try again.',
   file_not_ready: 'This file is still uploading.',
 
   too_many_medications: 'At most 100 medications can be active. Pause or delete one first.',

@@ -27,7 +27,7 @@ export const flags = {
     weight_day: 'Weight up {{gain}} in a day',
     weight_week: 'Weight up {{gain}} in a week',
     bad_days: 'Felt bad three days running',
-    doses_missed: '{{number}} critical doses missed in 7 days',
+    doses_missed: '{{number}} critical doses not taken in 7 days',
     drug_paused: '{{name}} paused',
     drug_deleted: '{{name}} deleted',
     not_acknowledged: 'Dose change not acknowledged',

@@ -49,10 +49,11 @@ export const labs = {
   nothingInPeriod: 'Nothing in this period',
   delete: 'Delete result',
   deleteTitle: 'Delete this result?',
-  deleteMessage: 'The result of {{day}} will be gone for you and your doctor.',
-  deleteWithFiles_one: 'The result of {{day}} and its file will be gone for you and your doctor.',
+  deleteMessage: 'The result of {{day}} will be deleted for you and your doctor.',
+  deleteWithFiles_one:
+    'The result of {{day}} and its file will be deleted for you and your doctor.',
   deleteWithFiles_other:
-    'The result of {{day}} and its {{count}} files will be gone for you and your doctor.',
+    'The result of {{day}} and its {{count}} files will be deleted for you and your doctor.',
   editor: {
     adding: 'New result',
     editing: 'Edit result',
@@ -60,7 +61,7 @@ export const labs = {
     test: 'Test',
     date: 'Date',
     title: 'Title',
-    titleExample: { ultrasound: 'Such as “Kidney ultrasound”', other: 'Such as “Electrolytes”' },
+    titleExample: { ultrasound: 'e.g. Kidney ultrasound', other: 'e.g. Electrolytes' },
     values: 'From the lab sheet',
     howTo: {
       tacrolimus: 'Type it as printed, such as 7.4 or <2.',

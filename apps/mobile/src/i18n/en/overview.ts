@@ -52,7 +52,7 @@ export const overview = {
   troughs: {
     variability: 'Variability (CV)',
     timeInRange: 'Time in range',
-    window: 'Troughs in the last {{days}} days: {{number}}.',
+    window: 'Troughs in the last {{days}} days:\u00a0{{number}}.',
     needs: 'Variability needs three; time in range needs two and a target.',
   },
   target: {

@@ -15,7 +15,7 @@ export const privacy = {
     after_other: 'Lock in {{count}} minutes',
     switcher:
       'With the lock on, your screens are hidden in the list of recent apps. Android also blocks screenshots.',
-    reminders: 'Reminders still ring, and Take on a reminder is recorded without unlocking.',
+    reminders: 'Reminders still ring, and their Take button works without unlocking.',
     locked: 'Glomera is locked',
     unlock: 'Unlock',
     reason: 'Confirm that it is you',
@@ -111,7 +111,7 @@ export const privacy = {
     },
     notices: {
       title: 'Emails and reminders',
-      text: 'Emails hold no names and nothing medical. Reminders name no medication unless you turn that on.',
+      text: 'Emails contain no names and nothing medical. Reminders name no medication unless you turn that on.',
     },
     copy: {
       title: 'Taking a copy',

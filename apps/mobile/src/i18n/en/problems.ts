@@ -14,7 +14,7 @@ export const problems = {
   out_of_range:
     'Enter a value from {{min, number(useGrouping: false)}} to {{max, number(useGrouping: false)}}',
   not_above_lower: 'The upper limit must be above the lower one',
-  forbidden_character: 'This holds a character that cannot be saved',
+  forbidden_character: 'This contains a character that cannot be saved',
 
   not_a_number: 'Enter only a number, with no letters or units',
   several_separators: 'Use only one decimal point or comma',
@@ -60,5 +60,5 @@ export const problems = {
   no_weekday: 'Choose at least one day',
   end_before_start: 'The end is before the start',
   steps_out_of_order: 'Each step must start after the one before it',
-  answer_too_late: 'A dose can be answered for 24 hours after it is due',
+  answer_too_late: 'A dose can be recorded for 24 hours after it is due',
 };

@@ -58,7 +58,8 @@ export const reminders = {
     stopTitle: 'After a force stop',
     stop: 'A stopped app cannot ring. Open Glomera once, and the reminders are set again.',
   },
-  repeatNote: 'A critical medication rings again after 30 minutes if you have not answered.',
+  repeatNote:
+    'The reminder for a critical medication repeats after 30 minutes if you have not answered it.',
   response: {
     title: 'From your reminder',
     gone: 'These doses are no longer on your schedule.',

@@ -22,11 +22,11 @@ export const vitals = {
   empty: 'No readings yet',
   emptyHint:
     'Note your blood pressure, temperature, weight and urine output. Your doctor sees them too.',
-  noneRecent: 'None lately',
+  noneRecent: 'Nothing recent',
   tapForTrend: 'Tap a card to see its trend.',
   recent: 'Recent readings',
   readings: 'Readings',
   delete: 'Delete reading',
   deleteTitle: 'Delete this reading?',
-  deleteMessage: '{{quantity}} of {{day}} will be gone for you and your doctor.',
+  deleteMessage: '{{quantity}} from {{day}} will be deleted for you and your doctor.',
 };

@@ -54,7 +54,7 @@ export const chat: Russian<'chat'> = {
     sending: 'Отправляется',
     sent: 'Отправлено',
     read: 'Прочитано',
-    failed: 'Не отправлено',
+    failed: 'Не\u00a0отправлено',
     edited: 'Изменено',
   },
   message: {
@@ -73,7 +73,7 @@ export const chat: Russian<'chat'> = {
   unread_many: '{{count}} новых сообщений',
   unread_other: '{{count}} нового сообщения',
   andUnread: 'и {{unread}}',
-  alert: { message: 'Новое сообщение', instruction: 'Новое назначение', open: 'Открыть' },
+  alert: { message: 'Новое сообщение', instruction: 'Назначение от врача', open: 'Открыть' },
   trends: {
     share: 'Поделиться динамикой',
     shareDetail: 'СКФ, приём лекарств и самочувствие за 90 дней',
@@ -83,7 +83,7 @@ export const chat: Russian<'chat'> = {
     wellbeing: 'Самочувствие',
     weekly: 'за неделю',
     taken:
-      '{{percent}} за 90 дней. Принято: {{taken}}, не принято: {{missed}}, пропущено: {{skipped}}.',
+      '{{percent}} за 90 дней. Принято:\u00a0{{taken}}, не\u00a0принято:\u00a0{{missed}}, пропущено:\u00a0{{skipped}}.',
     noDoses: 'За этот период приёмов не было.',
     incomplete:
       'История ещё загружается на этот телефон. После загрузки динамикой можно будет поделиться.',

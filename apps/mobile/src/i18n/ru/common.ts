@@ -54,7 +54,7 @@ export const common: Russian<'common'> = {
     dayPlaceholder: 'ДД.ММ.ГГГГ',
     timePlaceholder: 'ЧЧ:ММ',
     openCalendar: 'Открыть календарь',
-    openClock: 'Открыть часы',
+    openClock: 'Выбрать время',
     previousMonth: 'Предыдущий месяц',
     nextMonth: 'Следующий месяц',
     chooseYear: '{{month}}, выбрать год',

@@ -7,9 +7,9 @@ export const doses: Russian<'doses'> = {
   // Beside a drug's name, «Отменить» would mean to discontinue it.
   undo: 'Сбросить',
   takeBoth: 'Принять оба',
-  takeAll: 'Принять все {{count}}',
+  takeAll: 'Принять все',
   actOn: '{{action}}: {{name}}, {{time}}',
-  critical: 'жизненно важный',
+  critical: 'жизненно важный препарат',
   criticalAmount: '{{amount}} · важный',
   state: { due: 'Пора', missed: 'Не принято', waiting: 'Анализ', done: 'Готово' },
   status: {
@@ -32,7 +32,7 @@ export const doses: Russian<'doses'> = {
   missed_few: '{{count}} дозы не приняты',
   missed_many: '{{count}} доз не принято',
   missed_other: '{{count}} дозы не приняты',
-  missedDetail: 'На отметку есть 24 часа',
+  missedDetail: 'Отметить можно в течение суток',
   today: 'Приёмы на сегодня',
   none: {
     title: 'Ближайших приёмов нет',
@@ -55,7 +55,7 @@ export const doses: Russian<'doses'> = {
   skipCritical: { title: 'Пропустить жизненно важный препарат?', confirm: 'Всё равно пропустить' },
   late: {
     title: 'Когда вы приняли лекарство?',
-    advice: 'Никогда не принимайте двойную дозу взамен забытой. Спросите врача, как поступить.',
+    advice: 'Никогда не принимайте двойную дозу вместо пропущенной. Спросите врача, как поступить.',
     now: 'Только что',
     onTime: 'Вовремя, в {{time}}',
     other: 'В другое время',
@@ -89,7 +89,7 @@ export const doses: Russian<'doses'> = {
   },
   lab: {
     add: 'Предстоящий анализ на такролимус',
-    addDetail: 'Утренний приём подождёт сдачи крови',
+    addDetail: 'Утренняя доза — после сдачи крови',
     plan: 'Запланировать анализ',
     title: 'Анализ на такролимус',
     explanation:
@@ -105,7 +105,7 @@ export const doses: Russian<'doses'> = {
     tomorrow: 'Завтра анализ крови',
     waits: '{{names}}: утренний приём — только после сдачи крови. Остальное принимайте как обычно.',
     drawn: 'Кровь сдана',
-    drawRecorded: 'Записано. Приём больше не отложен.',
+    drawRecorded: 'Сдача крови отмечена. Приём больше не отложен.',
     noTest: 'Анализа не будет',
   },
 };

@@ -9,7 +9,7 @@ export const files: Russian<'files'> = {
   file: 'Файл {{number}}',
   remove: 'Убрать файл {{number}}',
   source: {
-    camera: { title: 'Сделать фото', detail: 'Положите лист ровно, при хорошем свете' },
+    camera: { title: 'Сделать фото', detail: 'Положите лист ровно и снимайте при хорошем свете' },
     gallery: { title: 'Выбрать из галереи', detail: 'Данные о месте съёмки удаляются' },
     pdf: { title: 'Выбрать PDF', detail: 'До 15 МБ' },
   },
@@ -27,10 +27,10 @@ export const files: Russian<'files'> = {
   leftOut_few: '{{count}} файла не добавлены',
   leftOut_many: '{{count}} файлов не добавлено',
   leftOut_other: '{{count}} файла не добавлено',
-  noRoom_one: 'Места хватило только на {{count}} файл.',
-  noRoom_few: 'Места хватило только на {{count}} файла.',
-  noRoom_many: 'Места хватило только на {{count}} файлов.',
-  noRoom_other: 'Места хватило только на {{count}} файла.',
+  noRoom_one: 'Удалось добавить только {{count}} файл.',
+  noRoom_few: 'Удалось добавить только {{count}} файла.',
+  noRoom_many: 'Удалось добавить только {{count}} файлов.',
+  noRoom_other: 'Удалось добавить только {{count}} файла.',
   state: {
     queued: 'В очереди',
     uploading: 'Загружается',

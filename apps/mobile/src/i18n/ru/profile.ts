@@ -40,8 +40,8 @@ export const profile: Russian<'profile'> = {
   theme: 'Тема',
   themes: { system: 'Как в системе', light: 'Светлая', dark: 'Тёмная' },
   emailAlerts: {
-    title: 'Письма на почту',
+    title: 'Уведомления на почту',
     patient: 'Если назначение не прочитано за час',
-    doctor: 'Если пациенту срочно нужно внимание',
+    doctor: 'Если пациент требует срочного внимания',
   },
 };
