@@ -65,7 +65,7 @@ it.each(['~', 'Anna "A\\B"\nИванова'])(
   'stores the name %j unchanged in the assessment inputs',
   async (displayName) => {
     const { patient, linkId, overview } = await watchedPatient(api);
-    await patient.call(profileRoutes.update, { body: { displayName } });
+    await api.sql('update users set display_name = $1 where id = $2', displayName, patient.id);
     await overview();
     expect(await api.sql('select inputs from assessments where link_id = $1', linkId)).toEqual([
       { inputs: expect.stringContaining(displayName) },

@@ -40,6 +40,7 @@ export * from './input/name-search';
 export * from './input/problem';
 export * from './input/time-of-day';
 export * from './input/typed-fields';
+export * from './input/whitespace';
 export * from './labs/daily-dose-changes';
 export * from './labs/lab-names';
 export * from './labs/lab-reading';

@@ -25,6 +25,11 @@ it.each<[LabType, Partial<LabFields>, string[]]>([
     { lines: [line('K', '4'), line(' K ', '5'), line('', '140'), line('Urea', '')] },
     ['lines.1.name duplicate_name', 'lines.2.name required', 'lines.3.value required'],
   ],
+  [
+    'other',
+    { lines: [line('Uric acid', '4'), line('Uric  acid', '5')] },
+    ['lines.1.name duplicate_name'],
+  ],
   ['other', { lines: [line('', '140')] }, ['lines.0.name required']],
   ['other', { lines: [line('K', '4'.repeat(81))] }, ['lines.0.value too_long']],
   ['other', { lines: [line('K', '4'), line('__proto__', '1')] }, ['lines.1.name invalid']],

@@ -1,4 +1,5 @@
 import {
+  collapseWhitespace,
   LAB_PANELS,
   labResultSchema,
   labTextSchema,
@@ -24,7 +25,11 @@ const fieldsSchema = z.object({
   title: z.string(),
   /** A panel's lines are named by its keys, and those of `other` by the patient. */
   lines: z.array(
-    z.object({ name: z.string().trim(), value: z.string().trim(), unit: z.string().trim() }),
+    z.object({
+      name: z.string().overwrite(collapseWhitespace),
+      value: z.string().trim(),
+      unit: z.string().trim(),
+    }),
   ),
   timing: z.enum(TIMING_CHOICES).nullable(),
   conclusion: z.string(),

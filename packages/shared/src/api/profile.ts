@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { creatinineUnitSchema, sexSchema } from '../clinical/egfr';
 import { problem } from '../input/problem';
+import { collapseWhitespace } from '../input/whitespace';
 import { daySchema, idSchema, instantSchema, textSchema, timeZoneSchema } from '../primitives';
 import type { Route } from './route';
 
@@ -13,7 +14,7 @@ export type Locale = z.infer<typeof localeSchema>;
 export type Organ = z.infer<typeof organSchema>;
 
 export const profileSchema = z.object({
-  displayName: textSchema(80).min(1),
+  displayName: textSchema(80).min(1).overwrite(collapseWhitespace),
   birthDate: daySchema.nullable(),
   sex: sexSchema.nullable(),
   creatinineUnit: creatinineUnitSchema,

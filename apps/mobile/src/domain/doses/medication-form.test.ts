@@ -23,6 +23,10 @@ it.each([
   expect([issue.path.join('.'), issue.message]).toEqual([path, expect.stringContaining(code)]);
 });
 
+it('collapses repeated spaces in the name', () => {
+  expect(read({ name: ' Vitamin   D ' }).data?.name).toBe('Vitamin D');
+});
+
 it('names every mistake at once', () => {
   const steps = [{ from: '', amounts: [''] }];
   const { error } = read({

@@ -1,6 +1,7 @@
 import {
   amountsOn,
   blankAsNull,
+  collapseWhitespace,
   daySchema,
   doseAmountSchema,
   findDrug,
@@ -35,12 +36,14 @@ function readFields(fields: MedicationFields, context: z.RefinementCtx): object 
   }
   const amount = (text: string | undefined, path: string) => read(amountField, text ?? '', path, 1);
   const { amountsDiffer, times, scheduleType } = fields;
+  const name = collapseWhitespace(fields.name);
 
   return {
     ...fields,
+    name,
     status: 'active',
     regimenUpdatedAt: toInstant(0),
-    substance: findDrug(fields.name)?.substance ?? (fields.isTacrolimus ? TACROLIMUS : null),
+    substance: findDrug(name)?.substance ?? (fields.isTacrolimus ? TACROLIMUS : null),
     notes: fields.notes.trim() || null,
     doseAmount: 1,
     times: times.map(({ time }, index) => read(typedTime, time, `times.${index}.time`, time)),

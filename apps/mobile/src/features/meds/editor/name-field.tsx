@@ -1,4 +1,9 @@
-import { findDrug, medicationStatusOn, suggestDrugNames } from '@glomera/shared';
+import {
+  collapseWhitespace,
+  findDrug,
+  medicationStatusOn,
+  suggestDrugNames,
+} from '@glomera/shared';
 import { useRef, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +15,10 @@ import { TextField } from '../../../ui/form/text-field';
 import { LiveText } from '../../../ui/live-text';
 import type { FormPart } from './form-part';
 
+function normalizeName(name: string): string {
+  return collapseWhitespace(name).toLowerCase();
+}
+
 /** Suggests names, presets the critical flag, and points out a drug that is already listed. */
 export function NameField({ form, id }: FormPart & { id: string }): ReactNode {
   const { t } = useTranslation('translation', { keyPrefix: 'meds.editor' });
@@ -19,13 +28,13 @@ export function NameField({ form, id }: FormPart & { id: string }): ReactNode {
   const [isSuggesting, setSuggesting] = useState(false);
   const hasPreset = useRef(false);
   const drug = findDrug(name);
-  const twin = useRecords('medication').data?.find(
+  const duplicate = useRecords('medication').data?.find(
     (other) =>
       other.id !== id &&
       medicationStatusOn(other, today) === 'active' &&
       (drug
         ? other.substance === drug.substance
-        : other.name.toLowerCase() === name.trim().toLowerCase()),
+        : normalizeName(other.name) === normalizeName(name)),
   );
 
   /** Takes back only a flag that it has set itself. */
@@ -64,9 +73,9 @@ export function NameField({ form, id }: FormPart & { id: string }): ReactNode {
           ))}
         </View>
       )}
-      {twin && (
+      {duplicate && (
         <LiveText variant="detail" color="watch">
-          {t('alreadyListed', { name: twin.name })}
+          {t('alreadyListed', { name: duplicate.name })}
         </LiveText>
       )}
     </View>
