@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { instructionRoutes, linkRoutes, messageRoutes, recordRoutes } from '@glomera/shared';
+import {
+  instructionRoutes,
+  inviteRoutes,
+  linkRoutes,
+  messageRoutes,
+  recordRoutes,
+} from '@glomera/shared';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createClinic } from './render-app';
@@ -129,4 +135,17 @@ it('closes an open dialog when the device is signed out', async () => {
 
   await screen.findByText('Create account');
   expect(screen.queryByText(/Irina Orlova/)).toBeNull();
+});
+
+it('tells a patient that the link request was declined', async () => {
+  const { patient, doctor, threadId } = await createClinic();
+  await patient.call(linkRoutes.end, { params: { linkId: threadId } });
+  const { code } = await doctor.call(inviteRoutes.create);
+  const { id: linkId } = await patient.call(linkRoutes.request, { body: { code } });
+  await patient.open('/chat');
+  await screen.findByText('Waiting for the doctor');
+
+  await doctor.call(linkRoutes.end, { params: { linkId } });
+
+  await screen.findByText('Your request was declined or withdrawn');
 });

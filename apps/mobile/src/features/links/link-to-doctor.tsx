@@ -1,21 +1,23 @@
 import { linkRoutes, type DoctorLink } from '@glomera/shared';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Phone from 'lucide-react-native/icons/phone';
+import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePorts } from '../../session/app-context';
+import { useSetting } from '../../session/use-local-query';
 import { useServerMutation } from '../../session/use-server-query';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Loadable } from '../../ui/loadable';
-import { Footnote } from '../../ui/notice';
+import { Footnote, Notice } from '../../ui/notice';
 import { useToast } from '../../ui/overlay/toast';
 import { Text } from '../../ui/text';
 import { InviteCodeForm } from './invite-code-form';
 import { PeerRow } from './peer-row';
-import { useDoctorLink } from './use-doctor-link';
+import { lastLinkStatus, useDoctorLink } from './use-doctor-link';
 import { useEndLink } from './use-end-link';
 
 /** The patient's link in whichever state it is: none, waiting or active. */
@@ -23,10 +25,28 @@ export function LinkToDoctor(): ReactNode {
   return (
     <Loadable query={useDoctorLink()} skeleton={[280]}>
       {(link) => {
-        if (!link) return <InviteCodeForm />;
+        if (!link) return <NoLink />;
         return link.status === 'pending' ? <PendingLink link={link} /> : <ActiveLink link={link} />;
       }}
     </Loadable>
+  );
+}
+
+function NoLink(): ReactNode {
+  const { t } = useTranslation();
+  const wasPending = useSetting(lastLinkStatus).data === 'pending';
+  return (
+    <>
+      {wasPending && (
+        <Notice
+          tone="neutral"
+          icon={Unlink}
+          title={t('links.closed.title')}
+          message={t('links.closed.message')}
+        />
+      )}
+      <InviteCodeForm />
+    </>
   );
 }
 

@@ -16,6 +16,10 @@ export const links = {
       'Chat opens as soon as the doctor accepts. Until then they see only your name and email.',
     withdraw: 'Withdraw request',
   },
+  closed: {
+    title: 'Your request was declined or withdrawn',
+    message: 'No doctor sees your records. To try again, ask for a new invite code.',
+  },
   request: {
     accept: 'Accept',
     decline: 'Decline',
