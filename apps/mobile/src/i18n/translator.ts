@@ -17,6 +17,8 @@ function createI18n(locale: Locale, translations: Translations): i18n {
     lng: locale,
     resources: { [locale]: { translation: insertNoBreakSpaces(translations) } },
     initAsync: false,
+    // Without an explicit `keySeparator`, every lookup first tests whether the key is a sentence.
+    keySeparator: '.',
     // Values are drawn as plain text, and a `$t(…)` or `{{…}}` inside one stays as typed.
     interpolation: { escapeValue: false, skipOnVariables: true },
   });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { hyphenateLongWords } from './hyphenation';
 import { useColors } from './theme/theme';
@@ -36,7 +36,8 @@ interface Props extends NativeTextProps {
 
 const MUTED_VARIANTS = ['detail', 'caption', 'label'];
 
-export function Text({ variant = 'body', color, style, children, ...props }: Props): ReactNode {
+export const Text = memo(function Text(props: Props): ReactNode {
+  const { variant = 'body', color, style, children, ...nativeProps } = props;
   const colors = useColors();
   const name = color ?? (MUTED_VARIANTS.includes(variant) ? 'muted' : 'ink');
   // Soft hyphens in selectable text would be copied to the clipboard.
@@ -47,10 +48,10 @@ export function Text({ variant = 'body', color, style, children, ...props }: Pro
       maxFontSizeMultiplier={2}
       // Android ignores soft hyphens by default. Hyphenation slows layout, so other text stays off.
       android_hyphenationFrequency={content === children ? undefined : 'normal'}
-      {...props}
+      {...nativeProps}
       style={[variants[variant], { color: colors[name] }, style]}
     >
       {content}
     </NativeText>
   );
-}
+});

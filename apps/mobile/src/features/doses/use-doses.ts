@@ -48,9 +48,9 @@ export function useSaveAnswer(): SaveAnswer {
     queryClient.setQueriesData<DoseEvent[]>(nearby, (shown) =>
       shown?.map((dose) => (ids.has(dose.id) ? withAnswer(dose, answer) : dose)),
     );
-    haptics.save();
     const answered = await answerDoses(records, doses, answer).catch(toast.error);
     if (!answered?.length) return queryClient.invalidateQueries(nearby);
+    haptics.save();
     if (answered.length === 1 || given.status === 'pending') return;
     toast.show(
       `${t(`doses.status.${given.status}`)}: ${t('doses.medications', { count: answered.length })}`,
