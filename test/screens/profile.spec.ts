@@ -1,10 +1,12 @@
-import { DAY_MS } from '@glomera/shared';
+import { DAY_MS, inviteRoutes, linkRoutes } from '@glomera/shared';
 import { button, dialog, field, tab, text } from '../e2e/support/controls';
 import { expect } from '../e2e/support/fixtures';
 import { tour } from './support/fixtures';
 
 tour('linking and Profile', async ({ clinic, story, shoot, t }) => {
   const [patient, doctor] = await Promise.all([story.patient(), story.doctor()]);
+  const invite = await doctor.call(inviteRoutes.create);
+  const request = await patient.call(linkRoutes.request, { body: { code: invite.code } });
   const [page, doctors] = await Promise.all([clinic.phoneOf(patient), clinic.phoneOf(doctor)]);
   const row = (title: string) => button(page, new RegExp(`^${title}`));
 
@@ -15,8 +17,11 @@ tour('linking and Profile', async ({ clinic, story, shoot, t }) => {
 
   await tab(page, t('account.tabs.profile')).click();
   await row(t('links.myDoctor')).click();
+  await expect(button(page, t('links.pending.withdraw'))).toBeVisible();
+  await doctor.call(linkRoutes.end, { params: { linkId: request.id } });
+  await expect(text(page, t('links.closed.title'))).toBeVisible();
   await field(page, t('links.inviteCode')).fill(code);
-  await shoot(page, 'link-enter-code');
+  await shoot(page, 'link-declined');
   await button(page, t('common.continue')).click();
   await expect(dialog(page)).toBeVisible();
   await shoot(page, 'link-confirm');
