@@ -67,7 +67,7 @@ const WORDS = {
   trends: ['Shared trends', 'Динамика показателей'],
   doctor: ['Doctor', 'Врач'],
   general: ['General', 'Общее'],
-  dose_change: ['Dose change', 'Коррекция дозы'],
+  dose_change: ['Dose change', 'Смена дозы'],
   test_order: ['Test order', 'Анализ'],
   testDate: ['Test date', 'Дата анализа'],
   ackAt: ['Acknowledged at', 'Подтверждено'],
